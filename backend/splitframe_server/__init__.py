@@ -1,0 +1,1 @@
+"""Cloud backup and data deletion API for the Splitframe app."""

@@ -1,0 +1,1 @@
+"""HTTP protocol code that the routers share."""

@@ -1,0 +1,1 @@
+"""Endpoints. Each one parses a request and calls a service."""

@@ -1,0 +1,1 @@
+"""JSON bodies and WebSocket messages of the public contract."""

@@ -1,0 +1,1 @@
+"""Application logic. Each service opens its own short database transactions."""
