@@ -1,0 +1,1 @@
+export { SheetEditorScreen as default } from '@/screens/SheetEditorScreen';

@@ -1,0 +1,1 @@
+export { SoloResultScreen as default } from '@/screens/SoloResultScreen';

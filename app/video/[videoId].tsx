@@ -1,0 +1,1 @@
+export { MarkerEditorScreen as default } from '@/screens/MarkerEditorScreen';

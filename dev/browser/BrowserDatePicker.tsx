@@ -1,0 +1,3 @@
+export function BrowserDatePicker(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Camera } from '@/services/Camera';
+
+export function createBrowserCamera(_dependencies: object): Camera {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Sharing } from '@/services/Sharing';
+
+export function createBrowserSharing(): Sharing {
+  return {};
+}

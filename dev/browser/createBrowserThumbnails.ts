@@ -1,0 +1,5 @@
+import type { Thumbnails } from '@/services/Thumbnails';
+
+export function createBrowserThumbnails(): Thumbnails {
+  return {};
+}

@@ -1,0 +1,3 @@
+export class FakeBackgroundTask {
+  constructor(readonly dependencies?: object) {}
+}

@@ -1,0 +1,3 @@
+export class FakeBilling {
+  constructor(readonly dependencies?: object) {}
+}

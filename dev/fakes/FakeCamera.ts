@@ -1,0 +1,3 @@
+export class FakeCamera {
+  constructor(readonly dependencies?: object) {}
+}

@@ -1,0 +1,3 @@
+export class FakeLocale {
+  constructor(readonly dependencies?: object) {}
+}

@@ -1,0 +1,3 @@
+export class FakeNotifications {
+  constructor(readonly dependencies?: object) {}
+}

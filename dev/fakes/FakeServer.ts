@@ -1,0 +1,3 @@
+export class FakeServer {
+  constructor(readonly dependencies?: object) {}
+}

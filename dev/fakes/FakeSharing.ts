@@ -1,0 +1,3 @@
+export class FakeSharing {
+  constructor(readonly dependencies?: object) {}
+}

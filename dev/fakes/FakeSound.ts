@@ -1,0 +1,3 @@
+export class FakeSound {
+  constructor(readonly dependencies?: object) {}
+}

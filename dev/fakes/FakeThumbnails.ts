@@ -1,0 +1,3 @@
+export class FakeThumbnails {
+  constructor(readonly dependencies?: object) {}
+}

@@ -1,0 +1,3 @@
+export class FakeVideoPicker {
+  constructor(readonly dependencies?: object) {}
+}

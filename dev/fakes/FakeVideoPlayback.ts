@@ -1,0 +1,3 @@
+export class FakeVideoPlayback {
+  constructor(readonly dependencies?: object) {}
+}

@@ -1,0 +1,37 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { type ReactNode, Suspense, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { App } from '@/App';
+import { colors } from '@/theme';
+
+import { createDevServices } from './createDevServices';
+import { Faults } from './Faults';
+import { DevMenu } from './menu/DevMenu';
+
+const faults = new Faults();
+const servicesPromise = createDevServices(faults);
+
+function DevApp(): ReactNode {
+  const services = use(servicesPromise);
+  return (
+    <>
+      <App services={services} />
+      <DevMenu services={services} faults={faults} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
+});
+
+registerRootComponent(() => (
+  <View style={styles.root}>
+    <Suspense>
+      <DevApp />
+    </Suspense>
+  </View>
+));

@@ -1,0 +1,5 @@
+import type { AppThunk } from '@/store/types';
+
+export function loadLargeLibrary(): AppThunk {
+  return async () => {};
+}

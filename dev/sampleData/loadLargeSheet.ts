@@ -1,0 +1,5 @@
+import type { AppThunk } from '@/store/types';
+
+export function loadLargeSheet(): AppThunk {
+  return async () => {};
+}

@@ -1,0 +1,5 @@
+import type { AppThunk } from '@/store/types';
+
+export function loadSampleSheets(): AppThunk {
+  return async () => {};
+}

@@ -1,0 +1,5 @@
+import type { AppThunk } from '@/store/types';
+
+export function loadSampleVideos(): AppThunk {
+  return async () => {};
+}

@@ -1,0 +1,37 @@
+const path = require('node:path');
+
+/** Name prefixes of the packages that ship JSX or ES modules. */
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@gorhom',
+  '@notifee',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'fast-check',
+  'gifted-charts-core',
+  'immer',
+  'nanoid',
+  'pure-rand',
+  'react-redux',
+  'standard-navigation',
+];
+
+/** @param {'ios' | 'android'} platform */
+function createJestProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: path.resolve(__dirname, '../..'),
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/benchmarks'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@(assets|dev)/(.*)$': '<rootDir>/$1/$2',
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.ts'],
+  };
+}
+
+module.exports = { createJestProject };

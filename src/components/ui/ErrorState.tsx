@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { findUserMessage } from '@/domain/errors';
+
+import { Button } from './Button';
+import { StateMessage } from './StateMessage';
+
+type ErrorStateProps = {
+  title: string;
+  error: unknown;
+  onRetry(): unknown;
+  /** Further buttons, below "Try again". */
+  children?: ReactNode;
+};
+
+export function ErrorState({ title, error, onRetry, children }: ErrorStateProps): ReactNode {
+  return (
+    <StateMessage
+      icon="alert-circle"
+      title={title}
+      message={
+        findUserMessage(error) ?? 'Try again. If it keeps happening, close and reopen Splitframe.'
+      }
+    >
+      <Button label="Try again" testID="retry" onPress={() => onRetry()} />
+      {children}
+    </StateMessage>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+
+type StateMessageProps = {
+  icon: IconName;
+  title: string;
+  message: string;
+  /** The buttons that lead out of the state. */
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** A centred empty, error, permission or locked state that fills its parent. */
+export function StateMessage({
+  icon,
+  title,
+  message,
+  children,
+  style,
+}: StateMessageProps): ReactNode {
+  return (
+    <ScrollView
+      contentContainerStyle={[styles.content, style]}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      <IconTile icon={icon} size={92} />
+      <AppText role="heading" variant="title" style={styles.title}>
+        {title}
+      </AppText>
+      <AppText color="onSurfaceMuted" style={styles.message}>
+        {message}
+      </AppText>
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.lg,
+  },
+  title: { marginTop: spacing.xl, textAlign: 'center' },
+  message: { marginTop: spacing.sm, maxWidth: 400, textAlign: 'center' },
+  actions: { marginTop: spacing.xl, width: '100%', maxWidth: 400, gap: spacing.sm },
+});

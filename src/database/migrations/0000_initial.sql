@@ -1,0 +1,47 @@
+CREATE TABLE `markers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`video_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`time_ms` integer NOT NULL,
+	`label` text,
+	`order` integer NOT NULL,
+	FOREIGN KEY (`video_id`) REFERENCES `videos`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `markers_video_kind_time` ON `markers` (`video_id`,`kind`,`time_ms`);--> statement-breakpoint
+CREATE TABLE `solo_sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`clip_count` integer NOT NULL,
+	`clip_length_sec` integer,
+	`rest_sec` integer NOT NULL,
+	`state` text NOT NULL,
+	`completed_clips` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `frame_tables` (
+	`video_id` text PRIMARY KEY NOT NULL,
+	`timestamps_ms` text NOT NULL,
+	FOREIGN KEY (`video_id`) REFERENCES `videos`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `videos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`local_uri` text NOT NULL,
+	`thumbnail_path` text,
+	`size_bytes` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`duration_ms` integer NOT NULL,
+	`fps` real NOT NULL,
+	`width` integer NOT NULL,
+	`height` integer NOT NULL,
+	`slow_motion_factor` real DEFAULT 1 NOT NULL,
+	`guide_line` text,
+	`solo_session_id` text,
+	`metadata_revision` integer DEFAULT 1 NOT NULL,
+	`backup_state` text DEFAULT 'none' NOT NULL,
+	`remote_key` text,
+	FOREIGN KEY (`solo_session_id`) REFERENCES `solo_sessions`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `videos_created_at` ON `videos` (`created_at`);

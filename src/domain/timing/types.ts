@@ -1,0 +1,13 @@
+export const MARKER_KINDS = ['start', 'lap', 'finish'] as const;
+export type MarkerKind = (typeof MARKER_KINDS)[number];
+
+export type Marker = {
+  id: string;
+  videoId: string;
+  kind: MarkerKind;
+  /** The marked frame's timestamp in the file, rounded. */
+  timeMs: number;
+  label: string | null;
+  /** Creation order within the video. It orders markers with equal timeMs. */
+  order: number;
+};

@@ -1,0 +1,8 @@
+import { useEffect } from 'react';
+
+import { useServices } from './useServices';
+
+export function useKeepAwake(isEnabled = true): void {
+  const { keepAwake } = useServices();
+  useEffect(() => (isEnabled ? keepAwake.acquireLock() : undefined), [isEnabled, keepAwake]);
+}

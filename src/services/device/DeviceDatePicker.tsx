@@ -1,0 +1,3 @@
+export function DeviceDatePicker(): null {
+  return null;
+}

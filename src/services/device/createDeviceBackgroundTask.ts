@@ -1,0 +1,5 @@
+import type { BackgroundTask } from '../BackgroundTask';
+
+export function createDeviceBackgroundTask(): BackgroundTask {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Locale } from '../Locale';
+
+export function createDeviceLocale(): Locale {
+  return {};
+}

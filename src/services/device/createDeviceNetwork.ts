@@ -1,0 +1,23 @@
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  type NetworkState,
+  NetworkStateType,
+} from 'expo-network';
+
+import type { Network, NetworkStatus } from '../Network';
+
+function toNetworkStatus({ isConnected, type }: NetworkState): NetworkStatus {
+  if (!isConnected) return 'offline';
+  return type === NetworkStateType.WIFI || type === NetworkStateType.ETHERNET ? 'wifi' : 'cellular';
+}
+
+export function createDeviceNetwork(): Network {
+  return {
+    getStatus: async () => toNetworkStatus(await getNetworkStateAsync()),
+    subscribe(listener) {
+      const subscription = addNetworkStateListener((state) => listener(toNetworkStatus(state)));
+      return () => subscription.remove();
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import type { Server } from '../Server';
+
+export function createDeviceServer(): Server {
+  return {};
+}

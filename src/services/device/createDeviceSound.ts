@@ -1,0 +1,5 @@
+import type { Sound } from '../Sound';
+
+export function createDeviceSound(): Sound {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Thumbnails } from '../Thumbnails';
+
+export function createDeviceThumbnails(): Thumbnails {
+  return {};
+}

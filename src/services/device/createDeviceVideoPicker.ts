@@ -1,0 +1,5 @@
+import type { VideoPicker } from '../VideoPicker';
+
+export function createDeviceVideoPicker(): VideoPicker {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { VideoPlayback } from '../VideoPlayback';
+
+export function createDeviceVideoPlayback(): VideoPlayback {
+  return {};
+}
