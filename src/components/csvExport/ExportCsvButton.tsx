@@ -1,0 +1,3 @@
+export function ExportCsvButton(_props: { sheetId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SaveToSheetButton(_props: { videoId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SheetSparkline(_props: { sheetId: string }): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export function useStaleSheetGuard(_videoId: string): void {}
