@@ -1,3 +1,7 @@
+CREATE TABLE `remote_deletions` (
+	`video_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `markers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`video_id` text NOT NULL,
