@@ -46,6 +46,7 @@ class Settings(DatabaseSettings):
     max_registrations_per_hour: PositiveInt = 60
     max_token_requests_per_hour: PositiveInt = 600
 
+    jobs_enabled: bool = True
     low_disk_alert_bytes: NonNegativeInt = 20 * GIGABYTE
     smtp_host: str | None = None
     smtp_port: PositiveInt = 587

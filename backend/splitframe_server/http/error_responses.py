@@ -90,5 +90,8 @@ def register_exception_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:
-        # Starlette raises the exception again after the response, and uvicorn logs it.
-        return create_error_response(ApiError(ErrorCode.INTERNAL_ERROR, "Internal server error"))
+        # Starlette raises the exception again, so uvicorn logs it and closes the connection.
+        headers = {"Connection": "close"}
+        return create_error_response(
+            ApiError(ErrorCode.INTERNAL_ERROR, "Internal server error", headers=headers)
+        )

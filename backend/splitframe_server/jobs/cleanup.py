@@ -33,17 +33,17 @@ async def delete_expired_uploads(context: AppContext) -> None:
 
     for candidate in candidates:
         install_id, video_id = candidate.install_id, candidate.video_id
-        files = context.storage.get_backup_files(install_id, video_id)
+        directory = context.storage.get_backup_directory(install_id, video_id)
         async with context.session_factory.begin() as session:
             await lock_install(session, install_id)
             backup = await session.scalar(
                 stale_backups.filter_by(install_id=install_id, video_id=video_id)
             )
             # A chunk changes the partial file, not the row.
-            last_write_time = await asyncio.to_thread(files.get_last_write_time)
+            last_write_time = await asyncio.to_thread(directory.get_last_write_time)
             if backup is None or last_write_time >= cutoff.timestamp():
                 continue
-            await asyncio.to_thread(files.delete_directory)
+            await asyncio.to_thread(directory.delete)
             await session.delete(backup)
             event = await get_usage_event(session, context.settings, install_id)
             await publish_message(session, install_id, event)
@@ -83,6 +83,6 @@ async def _delete_orphan(context: AppContext, install_id: UUID, video_id: UUID) 
         if await session.get(Install, install_id) is None:
             await asyncio.to_thread(context.storage.delete_install_directory, install_id)
         else:
-            files = context.storage.get_backup_files(install_id, video_id)
-            await asyncio.to_thread(files.delete_directory)
+            directory = context.storage.get_backup_directory(install_id, video_id)
+            await asyncio.to_thread(directory.delete)
         logger.info("Deleted the orphaned directory %s/%s", install_id, video_id)

@@ -26,7 +26,7 @@ def run_scheduler(context: AppContext) -> Iterator[AsyncIOScheduler]:
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for job, minutes in CRON_MINUTES_BY_JOB.items():
         scheduler.add_job(run_job, "cron", minute=minutes, args=[context, job], id=job.__name__)
-    scheduler.start()
+    scheduler.start(paused=not context.settings.jobs_enabled)
     try:
         yield scheduler
     finally:

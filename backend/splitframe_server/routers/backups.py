@@ -88,7 +88,7 @@ async def upload_backup(
         expected_sha256=parse_content_digest(content_digest),
         body=request.stream(),
     )
-    return await uploads.store_chunk(context, claims, video_id, chunk)
+    return await uploads.ChunkUpload(context, claims, video_id, chunk).store_chunk()
 
 
 @router.get("/{videoId}/status")

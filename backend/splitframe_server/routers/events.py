@@ -35,8 +35,7 @@ async def stream_events(websocket: WebSocket, context: Context, install_id: Inst
     with suppress(WebSocketDisconnect):
         try:
             claims = await _authenticate_client(websocket, context, install_id)
-            async with asyncio.timeout(claims.expires_at - time.time()):
-                close_code = await _run_subscription(websocket, context, claims)
+            close_code = await _run_subscription(websocket, context, claims)
         except (ApiError, ValidationError, TimeoutError):
             close_code = CloseCode.UNAUTHORIZED
         except DATABASE_ERRORS as error:
@@ -64,7 +63,8 @@ async def _run_subscription(
             message: Message = await get_usage_event(session, context.settings, claims.install_id)
         while not isinstance(message, CloseCode):
             await websocket.send_text(message.model_dump_json())
-            message = await _wait_for_message(websocket, queue)
+            async with asyncio.timeout(claims.expires_at - time.time()):
+                message = await _wait_for_message(websocket, queue)
         return message
 
 

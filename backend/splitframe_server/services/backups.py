@@ -100,7 +100,7 @@ async def locate_stored_clip(
     async with context.session_factory() as session:
         backup = await find_backup(session, claims, video_id)
     if backup is not None and backup.stored_at is not None:
-        clip_path = context.storage.get_backup_files(claims.install_id, video_id).clip_path
+        clip_path = context.storage.get_backup_directory(claims.install_id, video_id).clip_path
         # A deletion removes the file before it commits.
         with suppress(FileNotFoundError):
             return clip_path, await aiofiles.os.stat(clip_path)
@@ -108,11 +108,11 @@ async def locate_stored_clip(
 
 
 async def delete_backup(context: AppContext, claims: TokenClaims, video_id: UUID) -> None:
-    files = context.storage.get_backup_files(claims.install_id, video_id)
+    directory = context.storage.get_backup_directory(claims.install_id, video_id)
     async with context.session_factory.begin() as session:
         await lock_install(session, claims.install_id)
         backup = await find_backup(session, claims, video_id)
-        await asyncio.to_thread(files.delete_directory)
+        await asyncio.to_thread(directory.delete)
         if backup is None:
             return
         await session.delete(backup)

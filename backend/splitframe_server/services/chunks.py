@@ -11,9 +11,9 @@ import aiofiles.os
 
 from splitframe_server.errors import ApiError, ErrorCode
 from splitframe_server.settings import MEBIBYTE
-from splitframe_server.storage import sync_path
+from splitframe_server.storage import start_writeback, sync_path
 
-WRITE_BATCH_BYTES = 2 * MEBIBYTE
+BATCH_BYTES = 4 * MEBIBYTE
 
 
 @dataclass(frozen=True)
@@ -28,6 +28,10 @@ class ChunkRange:
     def length(self) -> int:
         return self.end - self.start
 
+    @property
+    def is_intermediate(self) -> bool:
+        return self.start > 0 and self.end < self.clip_size
+
 
 @dataclass(frozen=True)
 class Chunk:
@@ -39,7 +43,11 @@ class Chunk:
 
 
 async def receive_into_memory(chunk: Chunk) -> list[bytes]:
-    return [block async for block in _iterate_verified_blocks(chunk)]
+    blocks = [block async for batch in _iterate_batches(chunk) for block in batch]
+    verifier = _DigestVerifier(chunk.expected_sha256)
+    await asyncio.to_thread(verifier.hash_blocks, blocks)
+    verifier.check_digest()
+    return blocks
 
 
 async def receive_into_file(chunk: Chunk, path: Path) -> None:
@@ -48,40 +56,61 @@ async def receive_into_file(chunk: Chunk, path: Path) -> None:
     Raises `FileNotFoundError` soon after `path` is deleted, so that an aborted upload stops
     consuming disk space.
     """
+    verifier = _DigestVerifier(chunk.expected_sha256)
     async with aiofiles.open(path, "r+b") as file:
-        async for batch in _iterate_batches(_iterate_verified_blocks(chunk)):
-            await file.writelines(batch)
+
+        async def write_batch(batch: list[bytes]) -> None:
             await aiofiles.os.stat(path)
+            await file.writelines(batch)
+            await asyncio.to_thread(start_writeback, file.fileno())
+
+        # Each batch is hashed and written in worker threads while the next one is received.
+        tasks: list[asyncio.Task[None]] = []
+        try:
+            async for batch in _iterate_batches(chunk):
+                await asyncio.gather(*tasks)
+                tasks = [
+                    asyncio.create_task(asyncio.to_thread(verifier.hash_blocks, batch)),
+                    asyncio.create_task(write_batch(batch)),
+                ]
+        finally:
+            await asyncio.gather(*tasks)
+    verifier.check_digest()
     # The fsync that later runs under the install's lock then has nothing left to write.
     await asyncio.to_thread(sync_path, path)
 
 
-async def _iterate_verified_blocks(chunk: Chunk) -> AsyncIterator[bytes]:
-    """Yield the body, and raise at its end if its length or digest is not the declared one."""
-    digest = hashlib.sha256()
-    body_length = 0
+class _DigestVerifier:
+    def __init__(self, expected_sha256: bytes | None) -> None:
+        self._expected_sha256 = expected_sha256
+        self._sha256 = hashlib.sha256()
+
+    def hash_blocks(self, blocks: list[bytes]) -> None:
+        for block in blocks:
+            self._sha256.update(block)
+
+    def check_digest(self) -> None:
+        if self._expected_sha256 not in (None, self._sha256.digest()):
+            raise ApiError(
+                ErrorCode.DIGEST_MISMATCH, "The body's SHA-256 differs from Content-Digest"
+            )
+
+
+async def _iterate_batches(chunk: Chunk) -> AsyncIterator[list[bytes]]:
+    """Yield the body in batches of about `BATCH_BYTES`. Raise unless it has the range's length."""
+    batch: list[bytes] = []
+    received_bytes = yielded_bytes = 0
     async for block in chunk.body:
-        body_length += len(block)
-        if body_length > chunk.range.length:
+        received_bytes += len(block)
+        if received_bytes > chunk.range.length:
             break
-        digest.update(block)
-        yield block
-    if body_length != chunk.range.length:
+        batch.append(block)
+        if received_bytes - yielded_bytes >= BATCH_BYTES:
+            yield batch
+            batch, yielded_bytes = [], received_bytes
+    if received_bytes != chunk.range.length:
         raise ApiError(
             ErrorCode.LENGTH_MISMATCH,
             f"The body is not the {chunk.range.length} bytes that Content-Range declares",
         )
-    if chunk.expected_sha256 is not None and digest.digest() != chunk.expected_sha256:
-        raise ApiError(ErrorCode.DIGEST_MISMATCH, "The body's SHA-256 differs from Content-Digest")
-
-
-async def _iterate_batches(blocks: AsyncIterator[bytes]) -> AsyncIterator[list[bytes]]:
-    batch: list[bytes] = []
-    batch_bytes = 0
-    async for block in blocks:
-        batch.append(block)
-        batch_bytes += len(block)
-        if batch_bytes >= WRITE_BATCH_BYTES:
-            yield batch
-            batch, batch_bytes = [], 0
     yield batch

@@ -1,8 +1,13 @@
 """Resumable uploads.
 
 A body is received and verified first, with no lock or database connection held. Only then is it
-written to the partial file, under the install's lock. The partial file therefore holds verified
-bytes only, and its length is the offset to resume from.
+written to the partial file. That file therefore holds verified bytes only, and its length is the
+offset to resume from.
+
+The first chunk reserves the quota and the last one stores the clip, each under the install's
+lock. The chunks between them use neither the lock nor the database. They write at a fixed offset
+into an existing file, so a concurrent duplicate writes the same bytes, and a concurrent deletion
+leaves nothing to write to.
 """
 
 import asyncio
@@ -30,28 +35,12 @@ from splitframe_server.services.chunks import (
 )
 from splitframe_server.services.installs import lock_install
 from splitframe_server.services.tokens import TokenClaims
-from splitframe_server.services.upload_limits import check_disk_space, reserve_quota
-from splitframe_server.services.usage import get_usage
-from splitframe_server.settings import MEBIBYTE, Settings
-from splitframe_server.storage import BackupFiles
+from splitframe_server.services.usage import get_usage, reserve_quota
+from splitframe_server.settings import MEBIBYTE
+from splitframe_server.storage import PartialFile
 
-# A chunk up to this size is verified in memory, which saves a file and a transaction.
+# A chunk up to this size is verified in memory. A larger one is verified in a staging file.
 MAX_BUFFERED_CHUNK_BYTES = 2 * MEBIBYTE
-
-
-@dataclass(frozen=True)
-class _LockedUpload:
-    """A backup that has accepted `chunk_range`, while the install's lock is held."""
-
-    session: AsyncSession
-    backup: Backup
-    files: BackupFiles
-    chunk_range: ChunkRange
-    received_bytes: int
-
-    @property
-    def is_repeated_chunk(self) -> bool:
-        return self.chunk_range.end <= self.received_bytes
 
 
 async def get_backup_status(
@@ -59,124 +48,161 @@ async def get_backup_status(
 ) -> BackupStatus:
     async with context.session_factory() as session:
         backup = await find_backup(session, claims, video_id)
-    has_metadata = backup is not None and backup.has_metadata
+    status = BackupStatus(
+        offset=0, remote_key=None, has_metadata=backup is not None and backup.has_metadata
+    )
     if backup is None or backup.size_bytes is None:
-        return BackupStatus(offset=0, remote_key=None, has_metadata=has_metadata)
-    if backup.stored_at is not None:
-        return BackupStatus(
-            offset=backup.size_bytes, remote_key=video_id, has_metadata=has_metadata
-        )
-    files = context.storage.get_backup_files(claims.install_id, video_id)
-    received_bytes = await asyncio.to_thread(files.get_received_bytes)
-    offset = _get_resume_offset(received_bytes, backup.size_bytes)
-    return BackupStatus(offset=offset, remote_key=None, has_metadata=has_metadata)
+        return status
+    partial_file = _get_partial_file(context, claims, video_id, backup.size_bytes)
+    received_bytes = await asyncio.to_thread(partial_file.get_received_bytes) or 0
+    if backup.stored_at is not None and received_bytes == backup.size_bytes:
+        status.offset, status.remote_key = received_bytes, video_id
+    else:
+        # After a crash between the last write and the commit, every byte is on the disk. The
+        # client is then asked for the last byte again, and that request stores the clip.
+        status.offset = min(received_bytes, backup.size_bytes - 1)
+    return status
 
 
-async def store_chunk(
-    context: AppContext, claims: TokenClaims, video_id: UUID, chunk: Chunk
-) -> UploadProgress:
-    if chunk.range.length <= MAX_BUFFERED_CHUNK_BYTES:
-        return await _store_buffered_chunk(context, claims, video_id, chunk)
-    return await _store_streamed_chunk(context, claims, video_id, chunk)
+@dataclass(frozen=True)
+class _LockedState:
+    """The state of an upload, valid while the install's lock is held."""
+
+    session: AsyncSession
+    backup: Backup
+    received_bytes: int
 
 
-async def _store_buffered_chunk(
-    context: AppContext, claims: TokenClaims, video_id: UUID, chunk: Chunk
-) -> UploadProgress:
-    blocks = await receive_into_memory(chunk)
-    async with _lock_upload(context, claims, video_id, chunk.range) as upload:
-        if not upload.is_repeated_chunk:
-            await asyncio.to_thread(upload.files.write_chunk, chunk.range.start, blocks)
-        return await _finish_chunk(upload, context.settings)
+class ChunkUpload:
+    """Handles one upload request."""
+
+    def __init__(
+        self, context: AppContext, claims: TokenClaims, video_id: UUID, chunk: Chunk
+    ) -> None:
+        self._context = context
+        self._claims = claims
+        self._video_id = video_id
+        self._chunk = chunk
+        self._range = chunk.range
+        self._partial_file = _get_partial_file(context, claims, video_id, chunk.range.clip_size)
+
+    async def store_chunk(self) -> UploadProgress:
+        if self._range.length <= MAX_BUFFERED_CHUNK_BYTES:
+            return await self._store_buffered_chunk()
+        return await self._store_streamed_chunk()
+
+    async def _store_buffered_chunk(self) -> UploadProgress:
+        blocks = await receive_into_memory(self._chunk)
+        if self._range.is_intermediate and await asyncio.to_thread(self._try_append_chunk, blocks):
+            return UploadProgress(offset=self._range.end, remote_key=None)
+        async with self._lock_upload() as state:
+            if self._adds_bytes(state):
+                await self._check_disk_space()
+                await asyncio.to_thread(self._partial_file.write_chunk, self._range.start, blocks)
+            return await self._finish_chunk(state)
+
+    async def _store_streamed_chunk(self) -> UploadProgress:
+        async with self._lock_upload() as state:
+            if not self._adds_bytes(state):
+                return await self._finish_chunk(state)
+            await self._check_disk_space()
+            staging_path = await asyncio.to_thread(self._partial_file.directory.create_staging_file)
+        try:
+            await receive_into_file(self._chunk, staging_path)
+            async with self._lock_upload() as state:
+                if self._adds_bytes(state):
+                    await asyncio.to_thread(
+                        self._partial_file.merge_staging_file, self._range.start, staging_path
+                    )
+                return await self._finish_chunk(state)
+        except FileNotFoundError:
+            raise ApiError(
+                ErrorCode.UPLOAD_ABORTED,
+                f"Another request deleted or replaced the upload of videoId {self._video_id}",
+            ) from None
+        finally:
+            with suppress(FileNotFoundError):
+                await aiofiles.os.remove(staging_path)
+
+    @asynccontextmanager
+    async def _lock_upload(self) -> AsyncIterator[_LockedState]:
+        """Lock the install, start the upload if it is new, and check the chunk's range."""
+        settings = self._context.settings
+        async with self._context.session_factory.begin() as session:
+            await lock_install(session, self._claims.install_id)
+            backup = await find_or_create_backup(session, settings, self._claims, self._video_id)
+            _check_clip_size(self._range, backup)
+            received_bytes = await asyncio.to_thread(self._partial_file.get_received_bytes)
+            # A crash can leave files without a reservation, or a reservation without files.
+            if backup.size_bytes is None or received_bytes is None:
+                await self._start_upload(session, backup)
+                received_bytes = 0
+            else:
+                _check_offset(self._range, received_bytes)
+            yield _LockedState(session, backup, received_bytes)
+
+    async def _start_upload(self, session: AsyncSession, backup: Backup) -> None:
+        _check_offset(self._range, received_bytes=0)
+        backup.stored_at = None
+        await reserve_quota(session, self._context.settings, backup, self._range.clip_size)
+        await self._check_disk_space()
+        await asyncio.to_thread(self._partial_file.create)
+
+    async def _finish_chunk(self, state: _LockedState) -> UploadProgress:
+        """Return the progress after a written or repeated chunk, and store a complete clip."""
+        offset = max(state.received_bytes, self._range.end)
+        if offset < self._range.clip_size:
+            return UploadProgress(offset=offset, remote_key=None)
+        if state.backup.stored_at is None:
+            await asyncio.to_thread(self._partial_file.commit_clip)
+            state.backup.stored_at = datetime.now(UTC)
+            usage = await get_usage(state.session, self._context.settings, self._claims.install_id)
+            event = BackupStoredEvent(type="backupStored", remote_key=self._video_id, **dict(usage))
+            await publish_message(state.session, self._claims.install_id, event)
+        return UploadProgress(offset=offset, remote_key=self._video_id)
+
+    def _adds_bytes(self, state: _LockedState) -> bool:
+        return self._range.end > state.received_bytes
+
+    def _try_append_chunk(self, blocks: list[bytes]) -> bool:
+        if not self._has_disk_space():
+            return False
+        return self._partial_file.try_append_chunk(self._range.start, blocks)
+
+    def _has_disk_space(self) -> bool:
+        """Return whether the rest of the clip fits without using the disk reserve."""
+        remaining_bytes = self._range.clip_size - self._range.start
+        free_bytes = self._context.storage.get_free_bytes()
+        return free_bytes - remaining_bytes >= self._context.settings.disk_reserve_bytes
+
+    async def _check_disk_space(self) -> None:
+        if not await asyncio.to_thread(self._has_disk_space):
+            raise ApiError(
+                ErrorCode.INSUFFICIENT_STORAGE,
+                f"The storage volume has no space for a clip of {self._range.clip_size} bytes",
+            )
 
 
-async def _store_streamed_chunk(
-    context: AppContext, claims: TokenClaims, video_id: UUID, chunk: Chunk
-) -> UploadProgress:
-    async with _lock_upload(context, claims, video_id, chunk.range) as upload:
-        if upload.is_repeated_chunk:
-            return await _finish_chunk(upload, context.settings)
-        files = upload.files
-        staging_path = await asyncio.to_thread(files.create_staging_file)
-    try:
-        await receive_into_file(chunk, staging_path)
-        async with _lock_upload(context, claims, video_id, chunk.range, is_staged=True) as upload:
-            if not upload.is_repeated_chunk:
-                await asyncio.to_thread(files.merge_staging_file, chunk.range.start, staging_path)
-            return await _finish_chunk(upload, context.settings)
-    except FileNotFoundError:
-        raise ApiError(
-            ErrorCode.UPLOAD_ABORTED,
-            f"Another request deleted or replaced the upload of videoId {video_id}",
-        ) from None
-    finally:
-        with suppress(FileNotFoundError):
-            await aiofiles.os.remove(staging_path)
+def _get_partial_file(
+    context: AppContext, claims: TokenClaims, video_id: UUID, clip_size: int
+) -> PartialFile:
+    directory = context.storage.get_backup_directory(claims.install_id, video_id)
+    return PartialFile(directory, claims.registration_id, clip_size)
 
 
-@asynccontextmanager
-async def _lock_upload(
-    context: AppContext,
-    claims: TokenClaims,
-    video_id: UUID,
-    chunk_range: ChunkRange,
-    *,
-    is_staged: bool = False,
-) -> AsyncIterator[_LockedUpload]:
-    """Lock the install and check `chunk_range` against the limits and the bytes received.
-
-    `is_staged` skips the disk space check for a chunk that is on the disk already.
-    """
-    files = context.storage.get_backup_files(claims.install_id, video_id)
-    async with context.session_factory.begin() as session:
-        await lock_install(session, claims.install_id)
-        backup = await find_or_create_backup(session, context.settings, claims, video_id)
-        if backup.size_bytes is None:
-            await reserve_quota(session, context.settings, backup, chunk_range.clip_size)
-            # A rolled-back first chunk can have left bytes that belong to no upload.
-            await asyncio.to_thread(files.create_empty_directory)
-        received_bytes = await asyncio.to_thread(files.get_received_bytes)
-        _check_chunk_range(chunk_range, backup, received_bytes)
-        upload = _LockedUpload(session, backup, files, chunk_range, received_bytes)
-        if not (is_staged or upload.is_repeated_chunk):
-            await check_disk_space(context, chunk_range.clip_size - received_bytes)
-        yield upload
-
-
-def _check_chunk_range(chunk_range: ChunkRange, backup: Backup, received_bytes: int) -> None:
-    if chunk_range.clip_size != backup.size_bytes:
+def _check_clip_size(chunk_range: ChunkRange, backup: Backup) -> None:
+    if backup.size_bytes not in (None, chunk_range.clip_size):
         raise ApiError(
             ErrorCode.SIZE_MISMATCH,
             f"Clip size {chunk_range.clip_size} differs from the size {backup.size_bytes} that "
             f"was declared first for videoId {backup.video_id}; delete the backup to restart",
         )
+
+
+def _check_offset(chunk_range: ChunkRange, received_bytes: int) -> None:
     if chunk_range.start > received_bytes:
         raise ApiError(
             ErrorCode.OFFSET_MISMATCH,
             f"The chunk starts at offset {chunk_range.start}, expected {received_bytes}",
             expected_offset=received_bytes,
         )
-
-
-async def _finish_chunk(upload: _LockedUpload, settings: Settings) -> UploadProgress:
-    """Return the progress after a written or repeated chunk, and store a complete clip."""
-    backup = upload.backup
-    offset = max(upload.received_bytes, upload.chunk_range.end)
-    if offset < upload.chunk_range.clip_size:
-        return UploadProgress(offset=offset, remote_key=None)
-    if backup.stored_at is None:
-        await asyncio.to_thread(upload.files.commit_clip)
-        backup.stored_at = datetime.now(UTC)
-        usage = await get_usage(upload.session, settings, backup.install_id)
-        event = BackupStoredEvent(type="backupStored", remote_key=backup.video_id, **dict(usage))
-        await publish_message(upload.session, backup.install_id, event)
-    return UploadProgress(offset=offset, remote_key=backup.video_id)
-
-
-def _get_resume_offset(received_bytes: int, clip_size: int) -> int:
-    """Return the offset from which a clip that is not stored yet must be sent.
-
-    After a crash between the last write and the commit, every byte is on the disk. The client is
-    then asked for the last byte again, and that request stores the clip.
-    """
-    return min(received_bytes, clip_size - 1)

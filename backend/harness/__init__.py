@@ -1,0 +1,1 @@
+"""Temporary databases, server processes and an API client for the tests and benchmarks."""
