@@ -1,0 +1,47 @@
+import { sql } from 'drizzle-orm';
+
+import { MAX_CELL_TEXT_LENGTH, MAX_MATCH_COUNT } from '@/domain/sheets/limits';
+import type { CellAddress } from '@/domain/sheets/types';
+
+import type { Session } from '../Database';
+import { selectJson } from './jsonQueries';
+
+/** `isTruncated` is true if more than MAX_MATCH_COUNT cells match. */
+export type SearchResult = { matches: CellAddress[]; isTruncated: boolean };
+
+/** LIKE ignores case only in ASCII, so each letter becomes a GLOB class of its cases. */
+function createGlobPattern(text: string): string {
+  const characterPatterns = [...text].map((character) => {
+    const variants = new Set([character, character.toLowerCase(), character.toUpperCase()]);
+    if (variants.size === 1 && !'*?['.includes(character)) return character;
+    return `[${[...variants].filter((variant) => variant.length === character.length).join('')}]`;
+  });
+  return `*${characterPatterns.join('')}*`;
+}
+
+/** Finds the cells whose value or comment contains `query`, ignoring case, in display order. */
+export async function searchCells(
+  session: Session,
+  sheetId: string,
+  query: string,
+): Promise<SearchResult> {
+  const text = query.trim();
+  if (text === '' || text.length > MAX_CELL_TEXT_LENGTH) return { matches: [], isTruncated: false };
+
+  const pattern = createGlobPattern(text);
+  // CROSS JOIN fixes the join order, so the scan follows the row order and stops at the limit.
+  const matches = await selectJson<CellAddress[]>(
+    session,
+    sql`SELECT json_group_array(json_object('row', row, 'col', col)) FROM (
+          SELECT row, col FROM sheet_rows
+          CROSS JOIN cells ON cells.sheet_id = ${sheetId} AND row = sheet_rows.key
+          CROSS JOIN sheet_columns ON sheet_columns.sheet_id = ${sheetId} AND sheet_columns.key = col
+          WHERE sheet_rows.sheet_id = ${sheetId} AND (value GLOB ${pattern} OR comment GLOB ${pattern})
+          ORDER BY sheet_rows."index", sheet_columns."index"
+          LIMIT ${MAX_MATCH_COUNT + 1})`,
+  );
+  return {
+    matches: matches.slice(0, MAX_MATCH_COUNT),
+    isTruncated: matches.length > MAX_MATCH_COUNT,
+  };
+}
