@@ -1,0 +1,106 @@
+CREATE TABLE `remote_deletions` (
+	`video_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `markers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`video_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`time_ms` integer NOT NULL,
+	`label` text,
+	`order` integer NOT NULL,
+	FOREIGN KEY (`video_id`) REFERENCES `videos`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `markers_video_kind_time` ON `markers` (`video_id`,`kind`,`time_ms`);--> statement-breakpoint
+CREATE TABLE `cells` (
+	`sheet_id` text NOT NULL,
+	`row` integer NOT NULL,
+	`col` integer NOT NULL,
+	`value` text NOT NULL,
+	`type` text,
+	`comment` text,
+	PRIMARY KEY(`sheet_id`, `row`, `col`),
+	FOREIGN KEY (`sheet_id`,`row`) REFERENCES `sheet_rows`(`sheet_id`,`key`) ON UPDATE no action ON DELETE cascade
+) WITHOUT ROWID;
+--> statement-breakpoint
+CREATE TABLE `sheet_columns` (
+	`sheet_id` text NOT NULL,
+	`key` integer NOT NULL,
+	`index` integer NOT NULL,
+	`title` text NOT NULL,
+	`type` text NOT NULL,
+	`role` text,
+	`lap_number` integer,
+	`width` integer NOT NULL,
+	PRIMARY KEY(`sheet_id`, `key`),
+	FOREIGN KEY (`sheet_id`) REFERENCES `sheets`(`id`) ON UPDATE no action ON DELETE cascade
+) WITHOUT ROWID;
+--> statement-breakpoint
+CREATE TABLE `sheet_history` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`sheet_id` text NOT NULL,
+	`stack` text NOT NULL,
+	`step` text NOT NULL,
+	FOREIGN KEY (`sheet_id`) REFERENCES `sheets`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `sheet_history_stack` ON `sheet_history` (`sheet_id`,`stack`);--> statement-breakpoint
+CREATE TABLE `sheet_rows` (
+	`sheet_id` text NOT NULL,
+	`key` integer NOT NULL,
+	`index` integer NOT NULL,
+	`marker_id` text,
+	PRIMARY KEY(`sheet_id`, `key`),
+	FOREIGN KEY (`sheet_id`) REFERENCES `sheets`(`id`) ON UPDATE no action ON DELETE cascade
+) WITHOUT ROWID;
+--> statement-breakpoint
+CREATE INDEX `sheet_rows_order` ON `sheet_rows` (`sheet_id`,`index`);--> statement-breakpoint
+CREATE TABLE `sheets` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`is_manual_log` integer DEFAULT false NOT NULL,
+	`is_first_column_pinned` integer DEFAULT false NOT NULL,
+	`next_row_key` integer DEFAULT 1 NOT NULL,
+	`next_column_key` integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `sheets_manual_log` ON `sheets` (`is_manual_log`) WHERE is_manual_log;--> statement-breakpoint
+CREATE TABLE `solo_sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`clip_count` integer NOT NULL,
+	`clip_length_sec` integer,
+	`rest_sec` integer NOT NULL,
+	`state` text NOT NULL,
+	`completed_clips` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `frame_tables` (
+	`video_id` text PRIMARY KEY NOT NULL,
+	`timestamps_ms` text NOT NULL,
+	FOREIGN KEY (`video_id`) REFERENCES `videos`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `videos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`local_uri` text NOT NULL,
+	`thumbnail_path` text,
+	`size_bytes` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`duration_ms` integer NOT NULL,
+	`fps` real NOT NULL,
+	`width` integer NOT NULL,
+	`height` integer NOT NULL,
+	`slow_motion_factor` real DEFAULT 1 NOT NULL,
+	`guide_line` text,
+	`solo_session_id` text,
+	`metadata_revision` integer DEFAULT 1 NOT NULL,
+	`backup_state` text DEFAULT 'none' NOT NULL,
+	`remote_key` text,
+	FOREIGN KEY (`solo_session_id`) REFERENCES `solo_sessions`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `videos_created_at` ON `videos` (`created_at`);
