@@ -11,3 +11,6 @@ export type Marker = {
   /** Creation order within the video. It orders markers with equal timeMs. */
   order: number;
 };
+
+/** One edit: `before` is null for an insertion, and `after` is null for a deletion. */
+export type MarkerChange = { before: Marker | null; after: Marker | null };
