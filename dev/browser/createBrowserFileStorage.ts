@@ -22,6 +22,10 @@ export async function createBrowserFileStorage(): Promise<FileStorage> {
     filesByPath.set(path, file);
   }
 
+  async function copyFromUri(sourceUri: string, path: string): Promise<void> {
+    await writeFile(path, [await (await fetch(sourceUri)).arrayBuffer()]);
+  }
+
   async function deleteFile(path: string): Promise<void> {
     await del(path, store);
     filesByPath.delete(path);
@@ -43,8 +47,10 @@ export async function createBrowserFileStorage(): Promise<FileStorage> {
     readRange: async (path, start, end) =>
       new Uint8Array(await getFile(path).slice(start, end).arrayBuffer()),
     appendBytes: (path, bytes) => writeFile(path, [filesByPath.get(path) ?? '', bytes]),
-    async copyFromUri(sourceUri, path) {
-      await writeFile(path, [await (await fetch(sourceUri)).arrayBuffer()]);
+    copyFromUri,
+    async moveFromUri(sourceUri, path) {
+      await copyFromUri(sourceUri, path);
+      URL.revokeObjectURL(sourceUri);
     },
     async moveFile(sourcePath, destinationPath) {
       await writeFile(destinationPath, [getFile(sourcePath)]);

@@ -6,7 +6,7 @@ import type { FileStorage } from '@/services/FileStorage';
 import type { Faults } from '../Faults';
 import { LOW_STORAGE_FREE_BYTES } from '../injectFaults';
 
-/** Holds files in memory. The `sourceUri` of copyFromUri is a file on the test machine's disk. */
+/** Holds files in memory. A `sourceUri` is a file on the test machine's disk. */
 export class MemoryFileStorage implements FileStorage {
   readonly filesByPath = new Map<string, { bytes: Uint8Array; modifiedAt: number }>();
   freeBytes = 12_000_000_000;
@@ -54,6 +54,11 @@ export class MemoryFileStorage implements FileStorage {
 
   async copyFromUri(sourceUri: string, path: string) {
     this.writeFile(path, readFileSync(sourceUri));
+  }
+
+  /** The source is a committed fixture, so it stays on disk. */
+  moveFromUri(sourceUri: string, path: string) {
+    return this.copyFromUri(sourceUri, path);
   }
 
   async moveFile(sourcePath: string, destinationPath: string) {

@@ -13,8 +13,10 @@ export type FileStorage = {
   readRange(path: string, start: number, end: number): Promise<Uint8Array<ArrayBuffer>>;
   /** Creates the file if it does not exist. */
   appendBytes(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
-  /** Copies the file at `sourceUri`, which a picker or another service returned, to `path`. */
+  /** Copies a file from outside the storage, such as a bundled asset, to `path`. */
   copyFromUri(sourceUri: string, path: string): Promise<void>;
+  /** Moves the temporary file that another service created at `sourceUri` to `path`. */
+  moveFromUri(sourceUri: string, path: string): Promise<void>;
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   createDirectory(directoryPath: string): Promise<void>;
   /** Succeeds if the file does not exist. */

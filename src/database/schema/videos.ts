@@ -34,3 +34,8 @@ export const frameTables = sqliteTable('frame_tables', {
     .references(() => videos.id, { onDelete: 'cascade' }),
   timestampsMs: text({ mode: 'json' }).$type<FrameTable>().notNull(),
 });
+
+/** Files of deleted videos. A row outlives its file, so a crash cannot revive a deleted clip. */
+export const fileDeletions = sqliteTable('file_deletions', {
+  path: text().primaryKey(),
+});

@@ -5,7 +5,7 @@ export type BackupState = (typeof BACKUP_STATES)[number];
 export type NormalizedPoint = { x: number; y: number };
 export type GuideLine = { start: NormalizedPoint; end: NormalizedPoint };
 
-/** The presentation timestamp of every frame in milliseconds, ascending and not rounded. */
+/** The presentation timestamp of every frame in milliseconds, ascending, to the microsecond. */
 export type FrameTable = readonly number[];
 
 export type Video = {
@@ -32,3 +32,13 @@ export type Video = {
   backupState: BackupState;
   remoteKey: string | null;
 };
+
+export type VideoSummary = Video & {
+  markerCount: number;
+  hasStart: boolean;
+  /** Real time from the start to the first finish, or null if either is not marked. */
+  winningTimeMs: number | null;
+};
+
+/** The fields that the user edits. */
+export type VideoChanges = Partial<Pick<Video, 'title' | 'slowMotionFactor' | 'guideLine'>>;

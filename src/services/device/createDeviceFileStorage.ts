@@ -47,6 +47,9 @@ export function createDeviceFileStorage(): FileStorage {
     async copyFromUri(sourceUri, path) {
       await new File(sourceUri).copy(prepareDestination(path), { overwrite: true });
     },
+    async moveFromUri(sourceUri, path) {
+      await new File(sourceUri).move(prepareDestination(path), { overwrite: true });
+    },
     async moveFile(sourcePath, destinationPath) {
       await getFile(sourcePath).move(prepareDestination(destinationPath), { overwrite: true });
     },
