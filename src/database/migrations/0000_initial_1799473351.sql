@@ -77,6 +77,10 @@ CREATE TABLE `solo_sessions` (
 	`completed_clips` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `file_deletions` (
+	`path` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `frame_tables` (
 	`video_id` text PRIMARY KEY NOT NULL,
 	`timestamps_ms` text NOT NULL,
