@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/support/findChromium';
 
-// PREVIEW_URL selects a running preview, such as that of `npm run dev`, instead of a new build.
+// PREVIEW_URL selects the preview and server of a running `npm run dev` instead of a new build.
 const previewUrl = process.env.PREVIEW_URL;
 const STATIC_PREVIEW_URL = 'http://localhost:8090';
 
@@ -39,6 +39,12 @@ export default defineConfig({
           env: { NO_UPDATE_CHECK: '1' },
           url: STATIC_PREVIEW_URL,
           timeout: 900_000,
+        },
+        {
+          command: 'npm run dev:server',
+          url: 'http://localhost:8000/health',
+          reuseExistingServer: !process.env.CI,
+          gracefulShutdown: { signal: 'SIGTERM', timeout: 5000 },
         },
       ],
 });

@@ -20,6 +20,7 @@ export type ButtonProps = Omit<TouchableProps, 'children'> & {
   variant?: keyof typeof VARIANTS;
   /** Overrides the variant's label and icon colour. */
   color?: ColorToken;
+  size?: 'regular' | 'large';
   isLoading?: boolean;
 };
 
@@ -28,6 +29,7 @@ export function Button({
   icon,
   variant = 'primary',
   color = VARIANTS[variant].text,
+  size = 'regular',
   isLoading = false,
   disabled,
   style,
@@ -44,7 +46,12 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={colors[color]} />}
       {icon && !isLoading && <Icon name={icon} size={18} color={color} />}
-      <AppText variant="bodyStrong" color={color} numberOfLines={2} style={styles.label}>
+      <AppText
+        variant={size === 'large' ? 'heading' : 'bodyStrong'}
+        color={color}
+        numberOfLines={2}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
