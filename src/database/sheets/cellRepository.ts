@@ -55,7 +55,10 @@ export function listColumnCells(
   return selectCells(session, matchColumnCells(sheetId, columnKey));
 }
 
-/** Returns one value per row, in the order of listRowKeys. A blank cell yields an empty string. */
+/**
+ * Returns one value per row, in the order of listRowKeys. A blank cell yields an empty string, and
+ * so does a cell that was entered as another type than the column's.
+ */
 export function listColumnValues(
   session: Session,
   sheetId: string,
@@ -67,6 +70,8 @@ export function listColumnValues(
           SELECT cells.value FROM sheet_rows
           LEFT JOIN cells
             ON cells.sheet_id = ${sheetId} AND row = sheet_rows.key AND col = ${columnKey}
+            AND (cells.type IS NULL OR cells.type = (
+              SELECT type FROM sheet_columns WHERE sheet_id = ${sheetId} AND key = ${columnKey}))
           WHERE sheet_rows.sheet_id = ${sheetId}
           ORDER BY sheet_rows."index")`,
   );

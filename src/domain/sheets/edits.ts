@@ -1,4 +1,4 @@
-import type { ColumnType, SortDirection } from './types';
+import type { CellAddress, ColumnType, SortDirection } from './types';
 
 /** One user action on a sheet, and one undo step. `row` and `col` are keys; `index` is a position. */
 export type SheetEdit =
@@ -26,3 +26,7 @@ export type EditTarget = { row: number | null; col: number | null };
 
 /** The result of an edit, or of undoing or redoing an edit of `kind`. */
 export type EditResult = EditTarget & { kind: SheetEdit['kind'] };
+
+export function isCellEdit(edit: SheetEdit): edit is Extract<SheetEdit, CellAddress> {
+  return edit.kind === 'setCellValue' || edit.kind === 'setCellComment';
+}
