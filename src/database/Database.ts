@@ -37,6 +37,8 @@ async function openDatabase(sqlite: Sqlite): Promise<OpenDatabase> {
       const rows = await connection.executeStatement(sql, params);
       return { rows: method === 'get' ? rows[0] : rows };
     },
+    // Drizzle reads `casing` only from the third argument, after the batch callback.
+    undefined,
     { casing: 'snake_case' },
   );
   return { connection, session };

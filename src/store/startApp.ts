@@ -4,6 +4,7 @@ import { createDatabase } from '@/database/Database';
 import type { Services } from '@/services/Services';
 
 import { initializeBackup } from './backup/initializeBackup';
+import { databaseApi } from './databaseApi';
 import { completeInterruptedWipe } from './dataDeletion/completeInterruptedWipe';
 import { initializeEntitlement } from './entitlement/initializeEntitlement';
 import { reportFailedMutations } from './reportFailedMutations';
@@ -27,7 +28,7 @@ function createAppStore(context: StoreContext): AppStore {
         serializableCheck: false,
       })
         .prepend(createListenerMiddleware({ extra: context }).middleware)
-        .concat(reportFailedMutations),
+        .concat(databaseApi.middleware, reportFailedMutations),
   });
 }
 
