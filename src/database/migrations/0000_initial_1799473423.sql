@@ -2,6 +2,15 @@ CREATE TABLE `remote_deletions` (
 	`video_id` text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `entitlement` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`premium` integer NOT NULL,
+	`expires_at` integer,
+	`last_checked_at` integer NOT NULL,
+	`age_ms` integer NOT NULL,
+	`age_updated_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `markers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`video_id` text NOT NULL,
