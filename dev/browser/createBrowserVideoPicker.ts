@@ -27,13 +27,14 @@ export function createBrowserVideoPicker(faults: Faults): VideoPicker {
   return {
     async pickVideo() {
       const file = await chooseFile();
-      if (!file) return { status: 'cancelled' };
-      if (faults.isActive('photosDenied')) return { status: 'originalDenied' };
+      if (!file) return null;
       const uri = URL.createObjectURL(file);
-      const playerDurationMs = await findPlayerDurationMs(uri);
       return {
-        status: 'picked',
-        video: { uri, fileName: file.name, playerDurationMs, filmedAt: null },
+        uri,
+        fileName: file.name,
+        playerDurationMs: await findPlayerDurationMs(uri),
+        filmedAt: null,
+        mayBeRetimed: faults.isActive('photosDenied'),
       };
     },
     clearCache: async () => undefined,

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { PickedVideo, PickVideoResult, VideoPicker } from '@/services/VideoPicker';
+import type { PickedVideo, VideoPicker } from '@/services/VideoPicker';
 
 import type { Faults } from '../Faults';
 import { getClipPath } from '../testing/getClipPath';
@@ -8,7 +8,7 @@ import { getClipPath } from '../testing/getClipPath';
 /** Reports a cancellation until a test calls selectClip. */
 export class FakeVideoPicker implements VideoPicker {
   hasCachedCopy = false;
-  private selectedVideo: PickedVideo | null = null;
+  private selectedVideo: Omit<PickedVideo, 'mayBeRetimed'> | null = null;
 
   constructor(private readonly faults: Faults) {}
 
@@ -23,11 +23,10 @@ export class FakeVideoPicker implements VideoPicker {
     };
   }
 
-  async pickVideo(): Promise<PickVideoResult> {
-    if (!this.selectedVideo) return { status: 'cancelled' };
+  async pickVideo(): Promise<PickedVideo | null> {
+    if (!this.selectedVideo) return null;
     this.hasCachedCopy = true;
-    if (this.faults.isActive('photosDenied')) return { status: 'originalDenied' };
-    return { status: 'picked', video: this.selectedVideo };
+    return { ...this.selectedVideo, mayBeRetimed: this.faults.isActive('photosDenied') };
   }
 
   async clearCache(): Promise<void> {

@@ -19,6 +19,7 @@ export async function listVideoSummaries(session: Session): Promise<VideoSummary
     .select({
       ...getTableColumns(videos),
       markerCount: count(markers.kind),
+      markerLabels: sql<string>`coalesce(group_concat(distinct ${markers.label}), '')`,
       startTimeMs: selectFirstMarkerTime('start'),
       finishTimeMs: selectFirstMarkerTime('finish'),
     })

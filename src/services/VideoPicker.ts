@@ -6,17 +6,16 @@ export type PickedVideo = {
   playerDurationMs: number | null;
   /** The photo library's date in epoch milliseconds, if known. */
   filmedAt: number | null;
+  /**
+   * True on iOS without access to the asset in the photo library. A slow-motion clip is then a
+   * render with speed ramps, and nothing distinguishes it from a normal-speed clip.
+   */
+  mayBeRetimed: boolean;
 };
 
-export type PickVideoResult =
-  | { status: 'picked'; video: PickedVideo }
-  | { status: 'cancelled' }
-  /** Only a retimed render of a slow-motion clip is available, for lack of photo library access. */
-  | { status: 'originalDenied' };
-
 export type VideoPicker = {
-  /** Shows the system's photo picker. */
-  pickVideo(): Promise<PickVideoResult>;
+  /** Shows the system's photo picker. Resolves to null if the user cancels. */
+  pickVideo(): Promise<PickedVideo | null>;
   /** Deletes the temporary copies that were not moved. */
   clearCache(): Promise<void>;
 };

@@ -35,6 +35,8 @@ export type Video = {
 
 export type VideoSummary = Video & {
   markerCount: number;
+  /** The distinct marker labels, separated by commas. */
+  markerLabels: string;
   hasStart: boolean;
   /** Real time from the start to the first finish, or null if either is not marked. */
   winningTimeMs: number | null;

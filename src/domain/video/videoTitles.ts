@@ -4,6 +4,8 @@ import { MAX_NAME_LENGTH, normalizeName } from '../names';
 /** Android's photo picker replaces the file name with a row ID, and some apps name files by UUID. */
 const GENERATED_NAME_PATTERN = /^(\d*|[0-9a-f-]{32,})$/i;
 
+export const RECOVERED_VIDEO_TITLE = 'Recovered video';
+
 export function createDefaultTitle(createdAt: number): string {
   return `Video ${formatShortDate(createdAt, createdAt)}, ${formatTimeOfDay(createdAt)}`;
 }

@@ -4,11 +4,13 @@ import {
   listVideoSummaries,
   updateVideo,
 } from '@/database/videoRepository';
+import { DAMAGED_CLIP_DIRECTORY } from '@/domain/video/clipPaths';
 import { parseVideoChanges } from '@/domain/video/parseVideoChanges';
 import type { VideoChanges } from '@/domain/video/types';
 
 import { createQueryFn, databaseApi } from '../databaseApi';
 import { deleteVideo } from './deleteVideo';
+import { emptyDirectory } from './emptyDirectory';
 import { saveThumbnail } from './saveThumbnail';
 
 type VideoUpdate = { videoId: string; changes: VideoChanges };
@@ -49,6 +51,18 @@ export const videosApi = databaseApi.injectEndpoints({
         { type: 'Markers', id: videoId },
       ],
     }),
+    listDamagedClips: build.query({
+      queryFn: createQueryFn((_arg: void, { services }) =>
+        services.files.listFiles(DAMAGED_CLIP_DIRECTORY),
+      ),
+      providesTags: ['VideoList'],
+    }),
+    deleteDamagedClips: build.mutation({
+      queryFn: createQueryFn((_arg: void, { services }) =>
+        emptyDirectory(services.files, DAMAGED_CLIP_DIRECTORY),
+      ),
+      invalidatesTags: ['VideoList'],
+    }),
     saveThumbnail: build.mutation({
       queryFn: createQueryFn(saveThumbnail),
       invalidatesTags: (isSaved, _error, video) => (isSaved ? getVideoTags(video.id) : []),
@@ -62,4 +76,6 @@ export const {
   useGetFrameTableQuery,
   useUpdateVideoMutation,
   useDeleteVideoMutation,
+  useListDamagedClipsQuery,
+  useDeleteDamagedClipsMutation,
 } = videosApi;
