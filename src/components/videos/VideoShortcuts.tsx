@@ -2,11 +2,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { spacing } from '@/theme';
 
 import { Chip } from '../ui/Chip';
 
 export function VideoShortcuts({ onImport }: { onImport(): void }): ReactNode {
+  const runWithAccess = usePremiumGate();
   return (
     <View style={styles.row}>
       <Chip
@@ -23,7 +25,7 @@ export function VideoShortcuts({ onImport }: { onImport(): void }): ReactNode {
         size="large"
         testID="open-compare"
         style={styles.chip}
-        onPress={() => router.navigate('/compare')}
+        onPress={() => runWithAccess({ feature: 'compare' }, () => router.navigate('/compare'))}
       />
       <Chip
         label="Import"

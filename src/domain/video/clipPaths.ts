@@ -1,3 +1,5 @@
+// The device backup rules in plugins/ and modules/ refer to the media directory by name.
+
 /** Complete clips and recordings in progress. A file here without a row is adopted at launch. */
 export const CLIP_DIRECTORY = 'media/clips';
 export const THUMBNAIL_DIRECTORY = 'media/thumbnails';
