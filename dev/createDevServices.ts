@@ -22,7 +22,12 @@ export async function createDevServices(faults: Faults): Promise<Services> {
   const services = await createPlatformServices(faults);
   return {
     ...services,
-    billing: new FakeBilling({ faults, clock: services.clock, storage: services.keyValueStorage }),
+    billing: new FakeBilling({
+      faults,
+      clock: services.clock,
+      storage: services.keyValueStorage,
+      latencyMs: 400,
+    }),
     server: createDevServer(faults),
     files: injectStorageFaults(services.files, faults),
     network: injectNetworkFaults(services.network, faults),

@@ -1,13 +1,19 @@
-import { type ErrorBoundaryProps } from 'expo-router';
+import { type ErrorBoundaryProps, router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 
+/** Replaces a screen that throws while rendering. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   return (
     <Screen hasGlow>
-      <ErrorState title="Something went wrong" error={error} onRetry={retry} />
+      <ErrorState title="Something went wrong" error={error} onRetry={retry}>
+        {router.canGoBack() && (
+          <Button label="Go back" variant="secondary" onPress={() => router.back()} />
+        )}
+      </ErrorState>
     </Screen>
   );
 }

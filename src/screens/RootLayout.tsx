@@ -7,6 +7,8 @@ import { DialogProvider } from '@/components/dialogs/DialogProvider';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { colors } from '@/theme';
 
+import { CrashScreen } from './CrashScreen';
+
 const NAVIGATION_THEME = {
   ...DarkTheme,
   colors: { ...DarkTheme.colors, primary: colors.accent, background: colors.surface },
@@ -21,7 +23,10 @@ export function RootLayout(): ReactNode {
       <SafeAreaProvider>
         <DialogProvider>
           <PortalProvider>
-            <Stack screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
+            <Stack
+              unstable_screenErrorBoundary={CrashScreen}
+              screenOptions={{ headerShown: false, orientation: 'portrait_up' }}
+            >
               <Stack.Screen name="(tabs)" />
               <Stack.Screen
                 name="record"
