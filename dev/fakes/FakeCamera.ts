@@ -1,3 +1,12 @@
-export class FakeCamera {
-  constructor(readonly dependencies?: object) {}
+import { SampleClipCamera, type SampleClipCameraDependencies } from './SampleClipCamera';
+import { getClipPath } from '../testing/getClipPath';
+
+/** The camera of jest tests. */
+export class FakeCamera extends SampleClipCamera {
+  /** The test clip that each recording yields. */
+  clipName = 'race/solo-30m-60fps.mp4';
+
+  constructor(dependencies: Pick<SampleClipCameraDependencies, 'faults' | 'files'>) {
+    super({ ...dependencies, getSampleUri: () => getClipPath(this.clipName) });
+  }
 }

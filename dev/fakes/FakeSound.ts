@@ -1,3 +1,11 @@
-export class FakeSound {
-  constructor(readonly dependencies?: object) {}
+import type { BeepKind, Sound } from '@/services/Sound';
+
+export class FakeSound implements Sound {
+  readonly playedBeeps: { kind: BeepKind; timeMs: number }[] = [];
+
+  loadBeeps(): void {}
+
+  playBeep(kind: BeepKind): void {
+    this.playedBeeps.push({ kind, timeMs: Date.now() });
+  }
 }

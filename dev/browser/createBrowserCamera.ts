@@ -1,5 +1,0 @@
-import type { Camera } from '@/services/Camera';
-
-export function createBrowserCamera(_dependencies: object): Camera {
-  return {};
-}

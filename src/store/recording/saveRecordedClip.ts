@@ -1,0 +1,25 @@
+import { InvalidClipError, type InvalidClipReason } from '@/domain/video/InvalidClipError';
+import type { Video } from '@/domain/video/types';
+
+import type { AppThunk } from '../types';
+import type { RecordedClip } from './startClipRecording';
+import { saveClip, type SaveClipOptions } from '../videos/saveClip';
+
+const REASONS_WITHOUT_FOOTAGE: InvalidClipReason[] = ['empty', 'tooShort'];
+
+/** Adds `clip` to the library. After a failure its file is kept, unless it holds no footage. */
+export function saveRecordedClip(
+  { videoId, path, createdAt }: RecordedClip,
+  options?: Pick<SaveClipOptions, 'title' | 'soloSessionId' | 'writeRelatedRows'>,
+): AppThunk<Promise<Video>> {
+  return async (dispatch, _getState, { services }) => {
+    try {
+      return await dispatch(saveClip({ videoId, path, createdAt, ...options }));
+    } catch (error) {
+      if (error instanceof InvalidClipError && REASONS_WITHOUT_FOOTAGE.includes(error.reason)) {
+        await services.files.deleteFile(path);
+      }
+      throw error;
+    }
+  };
+}
