@@ -79,11 +79,14 @@ CREATE TABLE `sheets` (
 CREATE UNIQUE INDEX `sheets_manual_log` ON `sheets` (`is_manual_log`) WHERE is_manual_log;--> statement-breakpoint
 CREATE TABLE `solo_sessions` (
 	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
 	`clip_count` integer NOT NULL,
 	`clip_length_sec` integer,
 	`rest_sec` integer NOT NULL,
 	`state` text NOT NULL,
-	`completed_clips` integer NOT NULL
+	`completed_clips` integer NOT NULL,
+	`cancel_reason` text,
+	`pending_video_id` text
 );
 --> statement-breakpoint
 CREATE TABLE `file_deletions` (
