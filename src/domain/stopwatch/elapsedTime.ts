@@ -11,7 +11,10 @@ const CLOCK_TOLERANCE_MS = 2;
 const MAX_TOUCH_LATENCY_MS = 5000;
 
 /** Moves `now` back to the instant of a touch. Returns `now` if the timestamp is implausible. */
-export function getReadingAtTouch(now: ClockReading, touchTimestampMs: number): ClockReading {
+export function getReadingAtTouch(
+  now: ClockReading,
+  touchTimestampMs = now.monotonicMs,
+): ClockReading {
   const latencyMs = now.monotonicMs - touchTimestampMs;
   const isPlausible = latencyMs >= 0 && latencyMs <= MAX_TOUCH_LATENCY_MS;
   return isPlausible ? { wallMs: now.wallMs - latencyMs, monotonicMs: touchTimestampMs } : now;

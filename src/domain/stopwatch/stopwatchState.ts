@@ -1,5 +1,7 @@
 import { z } from 'zod/mini';
 
+export const MANUAL_LOG_NAME = 'Manual log';
+
 const runNamesSchema = z.object({ label: z.string(), event: z.string() });
 
 /** The label and the event name as typed. Either may be blank. */
@@ -14,11 +16,10 @@ const runSchema = z.extend(runNamesSchema, {
   lapsMs: z.array(z.number()),
   /** The elapsed time at the latest stop, or 0 before the first. */
   totalMs: z.number(),
+  /** The sheet for the run's row. Null, or a deleted sheet, selects the manual log. */
+  sheetId: z.nullable(z.string()),
 });
 export type Run = z.infer<typeof runSchema>;
-
-const rowLocationSchema = z.object({ sheetId: z.string(), row: z.number() });
-export type RowLocation = z.infer<typeof rowLocationSchema>;
 
 const stopwatchStateSchema = z.object({
   /** The run on the dial. */
@@ -28,13 +29,15 @@ const stopwatchStateSchema = z.object({
     z.object({ wallMs: z.number(), monotonicMs: z.number(), elapsedMs: z.number() }),
   ),
   /** The row of `run`, once it has been written. */
-  savedRow: z.nullable(rowLocationSchema),
+  savedLocation: z.nullable(
+    z.object({ sheetId: z.string(), row: z.number(), col: z.optional(z.number()) }),
+  ),
   /** Stopped runs whose latest values are not in a sheet yet, oldest first. */
   unsavedRuns: z.array(runSchema),
   /** The on-screen cause of the latest failure to write `unsavedRuns`. */
   saveErrorMessage: z.nullable(z.string()),
   nextRunNames: runNamesSchema,
-  /** Null selects the manual log. */
+  /** The `sheetId` of the next run. */
   targetSheetId: z.nullable(z.string()),
 });
 export type StopwatchState = z.infer<typeof stopwatchStateSchema>;
@@ -42,7 +45,7 @@ export type StopwatchState = z.infer<typeof stopwatchStateSchema>;
 export const INITIAL_STOPWATCH_STATE: StopwatchState = {
   run: null,
   checkpoint: null,
-  savedRow: null,
+  savedLocation: null,
   unsavedRuns: [],
   saveErrorMessage: null,
   nextRunNames: { label: '', event: '' },

@@ -1,5 +1,6 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { ResultLocation } from '@/domain/results/types';
 import {
   advanceAfterBackground,
   advanceAfterRelaunch,
@@ -10,7 +11,6 @@ import {
 import { sumDurations } from '@/domain/stopwatch/laps';
 import {
   INITIAL_STOPWATCH_STATE,
-  type RowLocation,
   type Run,
   type RunNames,
   type StopwatchState,
@@ -45,9 +45,17 @@ export const stopwatchSlice = createSlice({
       if (state.checkpoint) return;
       const { id, date, now } = action.payload;
       const startedAt = Math.round(now.wallMs);
-      state.run = { ...state.nextRunNames, id, date, startedAt, lapsMs: [], totalMs: 0 };
+      state.run = {
+        ...state.nextRunNames,
+        id,
+        date,
+        startedAt,
+        lapsMs: [],
+        totalMs: 0,
+        sheetId: state.targetSheetId,
+      };
       state.checkpoint = { ...now, elapsedMs: 0 };
-      state.savedRow = null;
+      state.savedLocation = null;
     },
     addLap(state, { payload: now }: PayloadAction<ClockReading>) {
       if (!state.run || !state.checkpoint) return;
@@ -68,7 +76,7 @@ export const stopwatchSlice = createSlice({
     resetStopwatch(state) {
       if (state.checkpoint) return;
       state.run = null;
-      state.savedRow = null;
+      state.savedLocation = null;
     },
 
     /** Names the running run and the next one. A resumed run leaves the next one's names alone. */
@@ -83,37 +91,39 @@ export const stopwatchSlice = createSlice({
       Object.assign(state.run, details);
       enqueueRun(state, state.run);
     },
+    /** Applies to every run that is still to be written: the next, the running and the unsaved. */
     setTargetSheet(state, { payload: sheetId }: PayloadAction<string | null>) {
       state.targetSheetId = sheetId;
+      for (const run of state.unsavedRuns) run.sheetId = sheetId;
+      if (state.run && state.checkpoint) state.run.sheetId = sheetId;
     },
 
     /** `run` is compared by identity, so a version queued during the write stays queued. */
-    markRunSaved(state, action: PayloadAction<{ run: Run; location: RowLocation }>) {
+    markRunSaved(state, action: PayloadAction<{ run: Run; location: ResultLocation }>) {
       const { run, location } = action.payload;
       state.unsavedRuns = original(state).unsavedRuns.filter((queuedRun) => queuedRun !== run);
       state.saveErrorMessage = null;
-      if (state.run?.id === run.id) state.savedRow = location;
+      if (state.run?.id !== run.id) return;
+      state.run.sheetId = location.sheetId;
+      state.savedLocation = location;
     },
     markSaveFailed(state, { payload: message }: PayloadAction<string>) {
       state.saveErrorMessage = message;
     },
-    discardUnsavedRuns(state) {
-      state.unsavedRuns = [];
-      state.saveErrorMessage = null;
-      state.savedRow = null;
-    },
   },
   selectors: {
     selectIsStopwatchRunning: (state) => state.checkpoint !== null,
+    selectIsStopwatchStopped: (state) => state.run !== null && state.checkpoint === null,
     /** The names that the main fields show: those of the running run, else of the next one. */
     selectRunNames: (state): RunNames => (state.checkpoint && state.run) ?? state.nextRunNames,
+    selectTargetSheetId: (state) =>
+      state.checkpoint && state.run ? state.run.sheetId : state.targetSheetId,
   },
 });
 
 export const {
   addLap,
   changeRunNames,
-  discardUnsavedRuns,
   editStoppedRun,
   enterBackground,
   enterForeground,
@@ -126,4 +136,9 @@ export const {
   startRun,
   stopRun,
 } = stopwatchSlice.actions;
-export const { selectIsStopwatchRunning, selectRunNames } = stopwatchSlice.selectors;
+export const {
+  selectIsStopwatchRunning,
+  selectIsStopwatchStopped,
+  selectRunNames,
+  selectTargetSheetId,
+} = stopwatchSlice.selectors;

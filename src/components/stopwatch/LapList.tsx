@@ -1,0 +1,80 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatTime } from '@/domain/format/formatTime';
+import { type Lap, listLaps } from '@/domain/stopwatch/laps';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { selectIsStopwatchRunning } from '@/store/stopwatch/stopwatchSlice';
+import { colors, spacing } from '@/theme';
+
+import { AppText } from '../ui/AppText';
+
+const EXTREMES = {
+  fastest: { label: 'Fastest', color: 'success' },
+  slowest: { label: 'Slowest', color: 'error' },
+} as const;
+
+function renderLap({ item: lap }: { item: Lap }): ReactElement {
+  const extreme = lap.extreme && EXTREMES[lap.extreme];
+  return (
+    <View
+      accessible
+      testID={`lap-${lap.lapNumber}`}
+      style={[styles.row, lap.lapNumber > 1 && styles.divider]}
+    >
+      <AppText variant="label" color="onSurfaceMuted" style={styles.lapNumber}>
+        Lap {lap.lapNumber}
+      </AppText>
+      <AppText variant="caption" color={extreme?.color} numberOfLines={1} style={styles.extreme}>
+        {extreme?.label}
+      </AppText>
+      <AppText variant="time" color={extreme?.color}>
+        {formatTime(lap.durationMs)}
+      </AppText>
+      <AppText variant="timeSmall" color="onSurfaceMuted" style={styles.elapsed}>
+        {formatTime(lap.elapsedMs)}
+      </AppText>
+    </View>
+  );
+}
+
+/** The laps of the current run, newest first. `header` scrolls with them. */
+export function LapList({ header }: { header: ReactElement }): ReactNode {
+  const lapsMs = useAppSelector((state) => state.stopwatch.run?.lapsMs);
+  const isRunning = useAppSelector(selectIsStopwatchRunning);
+  const laps = useMemo(() => listLaps(lapsMs ?? []).reverse(), [lapsMs]);
+  const listRef = useRef<FlashListRef<Lap>>(null);
+
+  // A new lap and the confirmation after Stop both appear at the top.
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [lapsMs, isRunning]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={laps}
+      renderItem={renderLap}
+      keyExtractor={(lap) => String(lap.lapNumber)}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 42,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.sm,
+  },
+  divider: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  lapNumber: { minWidth: 44 },
+  extreme: { flex: 1 },
+  elapsed: { minWidth: 80, textAlign: 'right' },
+});

@@ -1,0 +1,93 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatTime } from '@/domain/format/formatTime';
+import { validateOptionalName } from '@/domain/names';
+import { parseDate } from '@/domain/sheets/values/parseDate';
+import type { Run } from '@/domain/stopwatch/stopwatchState';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useDialogs } from '@/hooks/useDialogs';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { editStoppedRun } from '@/store/stopwatch/stopwatchSlice';
+import { spacing } from '@/theme';
+
+import { BottomSheet } from '../ui/BottomSheet';
+import { Button } from '../ui/Button';
+import { DateField } from '../ui/DateField';
+import { TextField } from '../ui/TextField';
+
+/** Edits the label, event and date of the stopped run, and with them its row. */
+export function RunDetailsSheet({ run, onClose }: { run: Run; onClose(): void }): ReactNode {
+  const dispatch = useAppDispatch();
+  const { showConfirmation } = useDialogs();
+  const [label, setLabel] = useState(run.label);
+  const [event, setEvent] = useState(run.event);
+  const [dateText, setDateText] = useState(run.date);
+  const [dateError, setDateError] = useState<string | null>(null);
+  const labelError = validateOptionalName(label);
+  const eventError = validateOptionalName(event);
+
+  function saveDetails(): void {
+    const date = parseDate(dateText);
+    if (!date.isValid) setDateError(date.errorMessage);
+    else if (date.value === '') setDateError('Enter a date.');
+    else if (labelError === null && eventError === null) {
+      dispatch(editStoppedRun({ label, event, date: date.value }));
+      onClose();
+    }
+  }
+
+  const [requestClose] = useExclusiveAction(async () => {
+    const hasChanges = label !== run.label || event !== run.event || dateText !== run.date;
+    const canClose =
+      !hasChanges ||
+      (await showConfirmation({
+        title: 'Discard your changes?',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (canClose) onClose();
+  });
+
+  return (
+    <BottomSheet
+      title={`Edit run · ${formatTime(run.totalMs)}`}
+      testID="run-details"
+      footer={<Button label="Save" testID="save-run-details" onPress={saveDetails} />}
+      onClose={requestClose}
+    >
+      <View style={styles.fields}>
+        <TextField
+          label="Saved label"
+          placeholder="Athlete"
+          autoCapitalize="words"
+          autoCorrect={false}
+          value={label}
+          errorMessage={labelError}
+          onChangeText={setLabel}
+        />
+        <TextField
+          label="Saved event"
+          placeholder="Such as 400 m"
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={event}
+          errorMessage={eventError}
+          onChangeText={setEvent}
+        />
+        <DateField
+          label="Saved date"
+          value={dateText}
+          errorMessage={dateError}
+          onChangeText={(text) => {
+            setDateText(text);
+            setDateError(null);
+          }}
+        />
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: spacing.md } });

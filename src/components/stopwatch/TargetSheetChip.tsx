@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useTargetSheet } from '@/hooks/useTargetSheet';
+
+import { Chip } from '../ui/Chip';
+
+export function TargetSheetChip(): ReactNode {
+  const { targetName, showTargetMenu } = useTargetSheet();
+  return (
+    <Chip
+      label={targetName}
+      aria-label={`Log runs to ${targetName}`}
+      icon="grid-outline"
+      hasMenu
+      testID="stopwatch-target"
+      style={styles.chip}
+      onPress={showTargetMenu}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ chip: { flexShrink: 1 } });

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatTime } from '@/domain/format/formatTime';
+import type { Run } from '@/domain/stopwatch/stopwatchState';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useTargetSheet } from '@/hooks/useTargetSheet';
+import { saveUnsavedRuns } from '@/store/stopwatch/saveUnsavedRuns';
+import { colors, radii, spacing } from '@/theme';
+
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Chip } from '../ui/Chip';
+import { Icon } from '../ui/Icon';
+
+type UnsavedRunsCardProps = { runs: readonly Run[]; errorMessage: string };
+
+export function UnsavedRunsCard({ runs, errorMessage }: UnsavedRunsCardProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const { showTargetMenu } = useTargetSheet();
+  const [retrySave, isRetrying] = useExclusiveAction(() => dispatch(saveUnsavedRuns()));
+  const subject = runs.length === 1 ? formatTime(runs[0].totalMs) : `${runs.length} runs`;
+
+  return (
+    <Card testID="unsaved-runs" style={styles.card}>
+      <View role="alert" accessible>
+        <View style={styles.row}>
+          <Icon name="alert-circle" color="error" />
+          <AppText variant="bodyStrong" style={styles.title}>
+            {subject} kept, but not saved
+          </AppText>
+        </View>
+        <AppText variant="label" color="onSurfaceSecondary">
+          {errorMessage}
+        </AppText>
+      </View>
+      <View style={styles.row}>
+        <Chip label="Try again" disabled={isRetrying} onPress={() => retrySave()} />
+        <Chip label="Use another sheet" style={styles.title} onPress={showTargetMenu} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+    borderRadius: radii.control,
+    borderColor: colors.error,
+    backgroundColor: colors.errorTint,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flexShrink: 1 },
+});

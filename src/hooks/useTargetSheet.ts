@@ -1,0 +1,53 @@
+import { formatCount } from '@/domain/format/formatQuantity';
+import { validateName } from '@/domain/names';
+import { MANUAL_LOG_NAME } from '@/domain/stopwatch/stopwatchState';
+import { useCreateSheetMutation, useListSheetsQuery } from '@/store/sheets/sheetsApi';
+import { selectTargetSheetId, setTargetSheet } from '@/store/stopwatch/stopwatchSlice';
+
+import { useAppDispatch, useAppSelector } from './useAppStore';
+import { type MenuItem, useDialogs } from './useDialogs';
+
+/** Returns the name of the sheet that the stopwatch logs to, and a menu that changes it. */
+export function useTargetSheet(): { targetName: string; showTargetMenu(): void } {
+  const dispatch = useAppDispatch();
+  const { showMenu, showPrompt } = useDialogs();
+  const { data: sheets = [] } = useListSheetsQuery();
+  const [createSheet] = useCreateSheetMutation();
+  const targetSheetId = useAppSelector(selectTargetSheetId);
+
+  const manualLog = sheets.find((sheet) => sheet.isManualLog);
+  const choices = [
+    { id: null, name: manualLog?.name ?? MANUAL_LOG_NAME, rowCount: manualLog?.rowCount ?? 0 },
+    ...sheets.filter((sheet) => !sheet.isManualLog),
+  ];
+  const target = choices.find(({ id }) => id === targetSheetId) ?? choices[0];
+
+  function showNewSheetPrompt(): void {
+    showPrompt({
+      title: 'New sheet',
+      label: 'Sheet name',
+      submitLabel: 'Create',
+      validateText: validateName,
+      async onSubmit(name) {
+        const sheet = await createSheet({ name, templateId: 'lapSplits' }).unwrap();
+        dispatch(setTargetSheet(sheet.id));
+      },
+    });
+  }
+
+  function showTargetMenu(): void {
+    const sheetItems = choices.map(({ id, name, rowCount }): MenuItem => ({
+      label: name,
+      description: formatCount(rowCount, 'row'),
+      icon: id === null ? 'stopwatch-outline' : 'grid-outline',
+      isSelected: id === target.id,
+      onPress: () => dispatch(setTargetSheet(id)),
+    }));
+    showMenu({
+      title: 'Log runs to',
+      items: [...sheetItems, { label: 'New sheet', icon: 'add', onPress: showNewSheetPrompt }],
+    });
+  }
+
+  return { targetName: target.name, showTargetMenu };
+}
