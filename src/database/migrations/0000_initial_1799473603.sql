@@ -22,6 +22,42 @@ CREATE TABLE `markers` (
 );
 --> statement-breakpoint
 CREATE INDEX `markers_video_kind_time` ON `markers` (`video_id`,`kind`,`time_ms`);--> statement-breakpoint
+CREATE TABLE `picker_defaults` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`sheet_id` text NOT NULL,
+	`mapping` text NOT NULL,
+	`event` text,
+	FOREIGN KEY (`sheet_id`) REFERENCES `sheets`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `picker_defaults_sheetId_unique` ON `picker_defaults` (`sheet_id`);--> statement-breakpoint
+CREATE TABLE `saved_results` (
+	`source_id` text NOT NULL,
+	`sheet_id` text NOT NULL,
+	`mapping` text NOT NULL,
+	`rows` text NOT NULL,
+	PRIMARY KEY(`source_id`, `sheet_id`),
+	FOREIGN KEY (`sheet_id`) REFERENCES `sheets`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `stopwatch_runs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`started_at` integer NOT NULL,
+	`total_ms` integer NOT NULL,
+	`laps_ms` text NOT NULL,
+	`label` text,
+	`sheet_id` text NOT NULL,
+	`row` integer NOT NULL,
+	FOREIGN KEY (`sheet_id`) REFERENCES `sheets`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `video_result_details` (
+	`video_id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`event` text,
+	`lap_owner_id` text
+);
+--> statement-breakpoint
 CREATE TABLE `cells` (
 	`sheet_id` text NOT NULL,
 	`row` integer NOT NULL,
