@@ -1,4 +1,4 @@
-import { eq, isNotNull, notInArray, or, sql } from 'drizzle-orm';
+import { eq, notInArray, sql } from 'drizzle-orm';
 
 import type { SoloSession, SoloSessionChanges } from '@/domain/solo/types';
 
@@ -18,17 +18,11 @@ export async function findSoloSession(
   return row ?? null;
 }
 
-/** Lists the sessions that have not ended, or that ended with an unsaved clip. */
-export async function listUnsettledSoloSessions(session: Session): Promise<SoloSession[]> {
+export async function listUnfinishedSoloSessions(session: Session): Promise<SoloSession[]> {
   return session
     .select()
     .from(soloSessions)
-    .where(
-      or(
-        notInArray(soloSessions.state, ['done', 'cancelled']),
-        isNotNull(soloSessions.pendingVideoId),
-      ),
-    );
+    .where(notInArray(soloSessions.state, ['done', 'cancelled']));
 }
 
 export async function updateSoloSession(
@@ -50,4 +44,13 @@ export async function addSoloClip(
     .update(soloSessions)
     .set({ completedClips: sql`${soloSessions.completedClips} + 1`, pendingVideoId: null })
     .where(eq(soloSessions.id, soloSessionId));
+}
+
+/** Adds an adopted video to the session that was recording it, if there is one. */
+export async function linkAdoptedSoloClip(session: Session, videoId: string): Promise<void> {
+  const [soloSession] = await session
+    .select({ id: soloSessions.id })
+    .from(soloSessions)
+    .where(eq(soloSessions.pendingVideoId, videoId));
+  if (soloSession) await addSoloClip(session, soloSession.id, videoId);
 }

@@ -1,38 +1,14 @@
-import type { Session } from '@/database/Database';
-import {
-  addSoloClip,
-  listUnsettledSoloSessions,
-  updateSoloSession,
-} from '@/database/soloSessionRepository';
-import { findVideo } from '@/database/videoRepository';
-import type { SoloSession } from '@/domain/solo/types';
+import { listUnfinishedSoloSessions } from '@/database/soloSessionRepository';
 
-import { showErrorToast } from '../toastSlice';
 import type { AppThunk } from '../types';
+import { enqueueSoloSessionUpdate } from './soloApi';
 
-async function settleSoloSession(
-  session: Session,
-  { id, cancelReason, pendingVideoId }: SoloSession,
-): Promise<void> {
-  if (pendingVideoId && (await findVideo(session, pendingVideoId))) {
-    await addSoloClip(session, id, pendingVideoId);
-  }
-  await updateSoloSession(session, id, {
-    state: 'cancelled',
-    cancelReason: cancelReason ?? 'appClosed',
-    pendingVideoId: null,
-  });
-}
-
-/** Cancels each session that a crash interrupted, and links its clip if the library adopted it. */
+/** Cancels each session that was still running when the app's process ended. */
 export function initializeSolo(): AppThunk {
   return async (dispatch, _getState, { database }) => {
-    for (const soloSession of await database.read(listUnsettledSoloSessions)) {
-      await database
-        .write((session) => settleSoloSession(session, soloSession))
-        .catch((error: unknown) =>
-          dispatch(showErrorToast(error, 'Your last solo session could not be updated.')),
-        );
+    for (const soloSession of await database.read(listUnfinishedSoloSessions)) {
+      const cancelReason = soloSession.cancelReason ?? 'appClosed';
+      dispatch(enqueueSoloSessionUpdate(soloSession.id, { state: 'cancelled', cancelReason }));
     }
   };
 }
