@@ -1,7 +1,19 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { TabScreen } from '@/components/ui/TabScreen';
+import { CameraGate } from '@/components/camera/CameraGate';
+import { CloseRecorderButton } from '@/components/recorder/CloseRecorderButton';
+import { Recorder } from '@/components/recorder/Recorder';
+import { sizes, spacing } from '@/theme';
 
 export function RecorderScreen(): ReactNode {
-  return <TabScreen title="Recorder" />;
+  return (
+    <CameraGate header={<CloseRecorderButton variant="filled" style={styles.closeButton} />}>
+      {(devices) => <Recorder devices={devices} />}
+    </CameraGate>
+  );
 }
+
+const styles = StyleSheet.create({
+  closeButton: { marginLeft: sizes.screenMargin, marginTop: spacing.sm },
+});

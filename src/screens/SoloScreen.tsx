@@ -1,7 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { TabScreen } from '@/components/ui/TabScreen';
+import { CameraGate } from '@/components/camera/CameraGate';
+import { SOLO_TITLE } from '@/components/solo/SoloLayout';
+import { SoloTraining } from '@/components/solo/SoloTraining';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 
 export function SoloScreen(): ReactNode {
-  return <TabScreen title="Solo" />;
+  return (
+    <CameraGate header={<ScreenHeader title={SOLO_TITLE} />}>
+      {(devices) => <SoloTraining devices={devices} />}
+    </CameraGate>
+  );
 }

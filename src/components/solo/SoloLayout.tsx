@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { radii, sizes, spacing } from '@/theme';
+
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+
+export const SOLO_TITLE = 'Solo training';
+
+type SoloLayoutProps = {
+  isSetup: boolean;
+  camera: ReactNode;
+  /** Shown over the camera during setup. */
+  cameraControls: ReactNode;
+  children: ReactNode;
+};
+
+/**
+ * Shows `camera` in a card during setup, and behind `children` during a session. It keeps its
+ * position in the tree, so that starting a session does not restart the camera.
+ */
+export function SoloLayout({
+  isSetup,
+  camera,
+  cameraControls,
+  children,
+}: SoloLayoutProps): ReactNode {
+  const isLandscape = useIsLandscape();
+  const setupPaneStyle = isLandscape ? styles.landscapePane : styles.portraitPane;
+  return (
+    <Screen hasGlow={isSetup} edges={isSetup ? undefined : []} style={isLandscape && styles.row}>
+      <View style={isSetup ? setupPaneStyle : StyleSheet.absoluteFill} collapsable={false}>
+        {isSetup && <ScreenHeader title={SOLO_TITLE} />}
+        <View style={[styles.camera, isSetup && styles.card]} collapsable={false}>
+          {camera}
+          {isSetup && cameraControls}
+        </View>
+      </View>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  portraitPane: { height: '34%', paddingBottom: spacing.xs },
+  landscapePane: { width: '48%', paddingBottom: spacing.sm },
+  camera: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  card: { marginHorizontal: sizes.screenMargin, borderRadius: radii.card },
+});

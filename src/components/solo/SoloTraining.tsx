@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+
+import { createSoloPlan } from '@/domain/solo/soloPlan';
+import type { SoloSettings } from '@/domain/solo/soloSettings';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useCameraControls } from '@/hooks/useCameraControls';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
+import { useFreeBytes } from '@/hooks/useFreeBytes';
+import { usePremiumGate } from '@/hooks/usePremiumGate';
+import { useSoloSession } from '@/hooks/useSoloSession';
+import type { CameraDevice } from '@/services/Camera';
+import { selectSettings } from '@/store/settings/settingsSlice';
+import { updateSettings } from '@/store/settings/settingsThunks';
+
+import { SoloCameraControls } from './SoloCameraControls';
+import { SoloLayout } from './SoloLayout';
+import { SoloSessionView } from './SoloSessionView';
+import { SoloSetupForm } from './SoloSetupForm';
+import { CameraNotice } from '../camera/CameraNotice';
+import { CameraView } from '../camera/CameraView';
+
+export function SoloTraining({ devices }: { devices: CameraDevice[] }): ReactNode {
+  const dispatch = useAppDispatch();
+  const { solo: settings, defaultFrameRate } = useAppSelector(selectSettings);
+  const controls = useCameraControls(
+    devices,
+    { cameraPosition: settings.cameraPosition, frameRate: settings.frameRate ?? defaultFrameRate },
+    changeSettings,
+  );
+  const freeBytes = useFreeBytes();
+  const { state, isStarting, startSession, sendCommand } = useSoloSession();
+  const runWithAccess = usePremiumGate();
+  const runUnlessDoubleTap = useDoubleTapGuard();
+
+  function changeSettings(changes: Partial<SoloSettings>): void {
+    void dispatch(updateSettings({ solo: { ...settings, ...changes } }));
+  }
+
+  function requestStart(): void {
+    runWithAccess({ feature: 'solo', clipCount: settings.clipCount }, () =>
+      startSession(createSoloPlan(settings)),
+    );
+  }
+
+  const notice = <CameraNotice controls={controls} freeBytes={freeBytes} />;
+  return (
+    <SoloLayout
+      isSetup={state === null}
+      camera={<CameraView controls={controls} resizeMode={state ? 'cover' : 'contain'} />}
+      cameraControls={<SoloCameraControls controls={controls} />}
+    >
+      {state ? (
+        <SoloSessionView
+          state={state}
+          notice={notice}
+          onExtendRest={() => sendCommand({ type: 'extendRest' })}
+          onCommand={(command) => runUnlessDoubleTap(() => sendCommand(command))}
+        />
+      ) : (
+        <SoloSetupForm
+          settings={settings}
+          frameRate={controls.frameRate}
+          freeBytes={freeBytes}
+          notice={notice}
+          isCameraRunning={controls.status === 'running'}
+          isStarting={isStarting}
+          onChange={changeSettings}
+          onStart={() => runUnlessDoubleTap(requestStart)}
+        />
+      )}
+    </SoloLayout>
+  );
+}
