@@ -1,5 +1,14 @@
 import type { AppThunk } from '@/store/types';
 
+import { addSampleVideo } from './addSampleVideo';
+import { duplicateVideo } from './duplicateVideo';
+import { SOLO_SPRINT } from './loadSampleVideos';
+
+const VIDEO_COUNT = 1000;
+
 export function loadLargeLibrary(): AppThunk {
-  return async () => {};
+  return async (dispatch) => {
+    const video = await dispatch(addSampleVideo({ ...SOLO_SPRINT, title: 'Sprint' }));
+    await dispatch(duplicateVideo(video.id, VIDEO_COUNT - 1));
+  };
 }

@@ -1,5 +1,75 @@
+import dayjs from 'dayjs';
+
+import { soloSessions } from '@/database/schema/soloSessions';
 import type { AppThunk } from '@/store/types';
 
+import { addSampleVideo, type SampleVideo } from './addSampleVideo';
+
+export const SOLO_SPRINT: SampleVideo = {
+  clip: require('../clips/race/solo-30m-60fps.mp4'),
+  markers: [
+    { kind: 'start', timeMs: 500 },
+    { kind: 'finish', timeMs: 4950, label: 'Maya' },
+  ],
+};
+
+function createSampleVideos(nowMs: number, soloSessionId: string): SampleVideo[] {
+  const raceClip = require('../clips/race/sprint-100m-50fps.mp4');
+  const soloHour = dayjs(nowMs).subtract(2, 'day').hour(18);
+  return [
+    {
+      clip: raceClip,
+      title: '100 m, heat 2',
+      createdAt: nowMs,
+      overrides: { guideLine: { start: { x: 0.71, y: 0.07 }, end: { x: 0.71, y: 0.93 } } },
+      markers: [
+        { kind: 'start', timeMs: 1000 },
+        { kind: 'lap', timeMs: 7780, label: 'Maya' },
+        { kind: 'finish', timeMs: 13_340, label: 'Maya' },
+        { kind: 'finish', timeMs: 13_900, label: 'Jonas' },
+        { kind: 'finish', timeMs: 14_020 },
+      ],
+    },
+    {
+      clip: raceClip,
+      title: '100 m, heat 1',
+      createdAt: dayjs(nowMs).subtract(11, 'minute').valueOf(),
+      markers: [],
+    },
+    {
+      clip: require('../clips/race/solo-30m-120fps.mp4'),
+      title: '30 m starts, clip 2',
+      createdAt: soloHour.minute(5).valueOf(),
+      soloSessionId,
+      markers: [
+        { kind: 'start', timeMs: 1250 },
+        { kind: 'finish', timeMs: 5575, label: 'Maya' },
+      ],
+    },
+    {
+      ...SOLO_SPRINT,
+      title: '30 m starts, clip 1',
+      createdAt: soloHour.minute(3).valueOf(),
+      soloSessionId,
+    },
+  ];
+}
+
 export function loadSampleVideos(): AppThunk {
-  return async () => {};
+  return async (dispatch, _getState, { services: { clock, crypto }, database }) => {
+    const soloSessionId = crypto.createUuid();
+    await database.write((session) =>
+      session.insert(soloSessions).values({
+        id: soloSessionId,
+        clipCount: 2,
+        clipLengthSec: 6,
+        restSec: 120,
+        state: 'done',
+        completedClips: 2,
+      }),
+    );
+    for (const sample of createSampleVideos(clock.getWallTimeMs(), soloSessionId)) {
+      await dispatch(addSampleVideo(sample));
+    }
+  };
 }

@@ -7,7 +7,7 @@ const USER_MESSAGES = {
   noVideoTrack: 'This file has no picture, so there are no frames to time.',
   tooShort: 'This video is too short to time. It needs at least two frames.',
   edited:
-    'This video was edited, so its times would be wrong. Import the original, unedited video.',
+    'This video was edited or cut short, so its times could be wrong. Import the original instead.',
 } as const;
 
 export type InvalidClipReason = keyof typeof USER_MESSAGES;
