@@ -31,6 +31,7 @@ export function BrowserDialogView({
             <TextField
               label={input.label}
               value={input.value}
+              keyboardType={input.keyboardType}
               errorMessage={input.errorMessage}
               onChangeText={input.onChangeText}
               onSubmitEditing={input.onSubmit}

@@ -22,6 +22,7 @@ export type PromptOptions = {
   message?: string;
   label: string;
   initialValue?: string;
+  keyboardType?: 'number-pad';
   submitLabel?: string;
   /** Returns the on-screen error for `text`, or null if it is valid. */
   validateText?(text: string): string | null;

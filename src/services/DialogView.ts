@@ -12,6 +12,7 @@ export type DialogViewProps = {
   input?: {
     label: string;
     value: string;
+    keyboardType?: 'number-pad';
     errorMessage: string | null;
     onChangeText(text: string): void;
     onSubmit(): void;

@@ -10,6 +10,7 @@ export function PromptDialog({
   message,
   label,
   initialValue = '',
+  keyboardType,
   submitLabel = 'Save',
   validateText,
   onSubmit,
@@ -40,7 +41,14 @@ export function PromptDialog({
     <DialogView
       title={title}
       message={message}
-      input={{ label, value, errorMessage, onChangeText: changeText, onSubmit: submitValue }}
+      input={{
+        label,
+        value,
+        keyboardType,
+        errorMessage,
+        onChangeText: changeText,
+        onSubmit: submitValue,
+      }}
       buttons={[
         { label: 'Cancel', kind: 'cancel', onPress: onClose },
         { label: submitLabel, kind: 'default', onPress: submitValue },

@@ -37,6 +37,7 @@ export function DeviceDialogView({
           aria-label={input.label}
           placeholder={input.label}
           value={input.value}
+          keyboardType={input.keyboardType}
           onChangeText={input.onChangeText}
           onSubmitEditing={input.onSubmit}
           submitBehavior="submit"
