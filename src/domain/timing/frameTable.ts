@@ -31,3 +31,12 @@ export function getLocalFrameIntervalMs(frameTable: FrameTable, frameIndex: numb
   const nextMs = frameTable[frameIndex + 1] ?? timestampMs;
   return Math.max(timestampMs - previousMs, nextMs - timestampMs);
 }
+
+/** Returns the local frame interval in real time, and at least the 1 ms resolution of a result. */
+export function calculatePrecisionMs(
+  frameTable: FrameTable,
+  frameIndex: number,
+  slowMotionFactor: number,
+): number {
+  return Math.max(getLocalFrameIntervalMs(frameTable, frameIndex) / slowMotionFactor, 1);
+}

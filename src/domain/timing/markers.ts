@@ -1,8 +1,9 @@
 import { UserFacingError } from '../errors';
-import { formatInteger } from '../format/formatQuantity';
 import type { Marker, MarkerChange, MarkerKind } from './types';
+import { formatInteger } from '../format/formatQuantity';
 
 export const MAX_MARKER_COUNT = 2000;
+export const START_REQUIRED_MESSAGE = 'Set the start first';
 
 export function findStartMarker(markers: readonly Marker[]): Marker | null {
   return markers.find((marker) => marker.kind === 'start') ?? null;
@@ -49,7 +50,7 @@ export function assertValidChange(
   if (!start) {
     throw new UserFacingError(
       'lap and finish markers require a start marker',
-      after ? 'Set the start first' : 'Laps and finishes need a start. Move it instead.',
+      after ? START_REQUIRED_MESSAGE : 'Laps and finishes need a start. Move it instead.',
     );
   }
   const earlierMarker = nextMarkers.find((marker) => marker.timeMs < start.timeMs);

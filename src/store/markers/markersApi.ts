@@ -7,8 +7,9 @@ import { assertValidChange, createMarkerAddition } from '@/domain/timing/markers
 import type { Marker, MarkerChange } from '@/domain/timing/types';
 
 import { createQueryFn, databaseApi } from '../databaseApi';
+import { getVideoTags } from '../videos/videosApi';
 
-const RECENT_LABEL_COUNT = 24;
+const RECENT_LABEL_COUNT = 200;
 
 type MarkerKey = { videoId: string; markerId: string };
 export type MarkerUpdate = { timeMs?: number; label?: string; kind?: 'lap' | 'finish' };
@@ -42,8 +43,7 @@ function getInvalidatedTags(
   error: unknown,
   { videoId }: { videoId: string },
 ): ('VideoList' | { type: 'Markers' | 'Video'; id: string })[] {
-  if (error) return [];
-  return [{ type: 'Markers', id: videoId }, { type: 'Video', id: videoId }, 'VideoList'];
+  return error ? [] : [{ type: 'Markers', id: videoId }, ...getVideoTags(videoId)];
 }
 
 /** Each mutation resolves to its MarkerChange, which `revertMarkerChange` undoes. */

@@ -1,0 +1,40 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
+import type { Locator } from '@playwright/test';
+
+import { getClipPath } from '@dev/testing/getClipPath';
+
+type ClipReference = { firstDisplayedNumber: number; timestampsMs: number[] };
+
+export const NUMBERED_CLIP_NAMES = readdirSync(getClipPath('numbered'))
+  .filter((fileName) => !fileName.endsWith('.json'))
+  .map((fileName) => `numbered/${fileName}`);
+
+/** Returns ffprobe's timestamps for a numbered clip, and the number on its first frame. */
+export function readClipReference(clipName: string): ClipReference {
+  return JSON.parse(readFileSync(getClipPath(clipName.replace(/\.\w+$/, '.json')), 'utf8'));
+}
+
+/**
+ * Decodes the 16-bit number in the pixels of the frame that a `<video>` displays.
+ * Resolves to null during a seek, so call it through `expect.poll`.
+ */
+export function readFrameNumber(videoLocator: Locator) {
+  return videoLocator.evaluate((video: HTMLVideoElement) => {
+    if (video.seeking || video.readyState < video.HAVE_CURRENT_DATA) return null;
+
+    const context = new OffscreenCanvas(320, 180).getContext('2d')!;
+    if (video.videoHeight > video.videoWidth) {
+      context.translate(320, 0);
+      context.rotate(Math.PI / 2);
+    }
+    context.drawImage(video, 0, 0);
+
+    let frameNumber = 0;
+    for (let bitIndex = 0; bitIndex < 16; bitIndex++) {
+      const [red] = context.getImageData(20 * bitIndex + 10, 100, 1, 1).data;
+      frameNumber = frameNumber * 2 + (red > 127 ? 1 : 0);
+    }
+    return frameNumber;
+  });
+}

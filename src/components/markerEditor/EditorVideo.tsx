@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useGoBack } from '@/hooks/useGoBack';
+import { useTransportState } from '@/hooks/useTransportState';
+import { spacing } from '@/theme';
+
+import { EditorButtons } from './EditorButtons';
+import { useEditorContext } from './EditorContext';
+import { GuideLineButton } from './GuideLineButton';
+import { GuideLineOverlay } from './GuideLineOverlay';
+import { MarkerBadge } from './MarkerBadge';
+import { useVideoZoom } from '../player/useVideoZoom';
+import { ZoomableVideo } from '../player/ZoomableVideo';
+import { ZoomButton } from '../player/ZoomButton';
+import { IconButton } from '../ui/IconButton';
+
+type EditorVideoProps = {
+  /** Adds the header's buttons, for a layout without a header. */
+  hasNavigationButtons: boolean;
+  /** Further VideoToolButtons. */
+  children?: ReactNode;
+  style: StyleProp<ViewStyle>;
+};
+
+export function EditorVideo({
+  hasNavigationButtons,
+  children,
+  style,
+}: EditorVideoProps): ReactNode {
+  const { video, player } = useEditorContext();
+  const isReady = useTransportState(player, (state) => state.status === 'ready');
+  const videoZoom = useVideoZoom(video.width / video.height);
+  const goBack = useGoBack();
+
+  return (
+    <ZoomableVideo player={player} videoZoom={videoZoom} testID="editor-video" style={style}>
+      <View style={[styles.toolbar, hasNavigationButtons && styles.navigationToolbar]}>
+        {hasNavigationButtons && (
+          <IconButton
+            icon="chevron-back"
+            label="Back"
+            variant="overlay"
+            testID="back"
+            onPress={goBack}
+          />
+        )}
+        <View style={styles.badgeContainer}>
+          <MarkerBadge />
+        </View>
+        {isReady && <GuideLineButton videoZoom={videoZoom} />}
+        {isReady && <ZoomButton videoZoom={videoZoom} />}
+        {children}
+        {hasNavigationButtons && <EditorButtons variant="overlay" />}
+      </View>
+      {/* Above the toolbar, so that a handle dropped on a button can be dragged off it. */}
+      {isReady && video.guideLine && (
+        <GuideLineOverlay videoId={video.id} guideLine={video.guideLine} videoZoom={videoZoom} />
+      )}
+    </ZoomableVideo>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', padding: 2, pointerEvents: 'box-none' },
+  navigationToolbar: { gap: spacing.xs, padding: spacing.sm },
+  badgeContainer: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
+});

@@ -1,0 +1,42 @@
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getNearestFrameIndex } from '@/domain/timing/frameTable';
+import type { Marker } from '@/domain/timing/types';
+import { useTransportState } from '@/hooks/useTransportState';
+
+import { useEditorContext } from './EditorContext';
+import { getMarkerTitle } from './getMarkerTitle';
+import { MARKER_APPEARANCES } from './markerAppearances';
+import { VideoToolButton } from '../player/VideoToolButton';
+
+/** Names the newest marker on the current frame, if there is one, and opens it for editing. */
+export function MarkerBadge(): ReactNode {
+  const { markers, finishResults, lapResults, player, openMarkerSheet } = useEditorContext();
+  const markersByFrameIndex = useMemo(
+    () =>
+      new Map<number, Marker>(
+        markers.map((marker) => [getNearestFrameIndex(player.frameTable, marker.timeMs), marker]),
+      ),
+    [markers, player],
+  );
+  const marker = useTransportState(player, (state) => markersByFrameIndex.get(state.frameIndex));
+  if (!marker) return null;
+
+  const title = getMarkerTitle(marker, finishResults, lapResults);
+  const text = marker.label ? `${title} · ${marker.label}` : title;
+  const { icon, color } = MARKER_APPEARANCES[marker.kind];
+  return (
+    <VideoToolButton
+      icon={icon}
+      iconColor={color}
+      text={text}
+      label={`On this frame: ${text}`}
+      testID="marker-badge"
+      style={styles.badge}
+      onPress={() => openMarkerSheet(marker)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ badge: { flexShrink: 1 } });

@@ -1,0 +1,89 @@
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
+
+import { getNearestFrameIndex } from '@/domain/timing/frameTable';
+import { findStartMarker } from '@/domain/timing/markers';
+import { calculateFinishResults, calculateLapResults } from '@/domain/timing/results';
+import type { Marker } from '@/domain/timing/types';
+import type { FrameTable, Video } from '@/domain/video/types';
+import { useFramePlayer } from '@/hooks/useFramePlayer';
+import { useStaleSheetGuard } from '@/hooks/useStaleSheetGuard';
+import { useTimingActivity } from '@/hooks/useTimingActivity';
+
+import { EditorContext, type EditorContextValue } from './EditorContext';
+import { EditorLayout } from './EditorLayout';
+import { MARKER_APPEARANCES } from './markerAppearances';
+import { MarkerSheet } from './MarkerSheet';
+import { useMarkerEdits } from './useMarkerEdits';
+import { Overlay } from '../ui/Overlay';
+
+type MarkerEditorProps = {
+  video: Video;
+  frameTable: FrameTable;
+  markers: readonly Marker[];
+  /** The marker to open on. Without it, the editor opens on the start. */
+  initialMarkerId: string | undefined;
+  /** True if Compare opened the editor because the video has no start. */
+  isStartRequested: boolean;
+};
+
+export function MarkerEditor({
+  video,
+  frameTable,
+  markers,
+  initialMarkerId,
+  isStartRequested,
+}: MarkerEditorProps): ReactNode {
+  const results = useMemo(
+    () => ({
+      start: findStartMarker(markers),
+      finishResults: calculateFinishResults(markers, video.slowMotionFactor),
+      lapResults: calculateLapResults(markers, video.slowMotionFactor),
+      ticks: markers.map(({ timeMs, kind }) => ({ timeMs, color: MARKER_APPEARANCES[kind].color })),
+    }),
+    [markers, video.slowMotionFactor],
+  );
+  const [focusedMarker, setFocusedMarker] = useState(
+    () => markers.find(({ id }) => id === initialMarkerId) ?? results.start,
+  );
+  const [sheetMarker, setSheetMarker] = useState<Marker | null>(null);
+
+  const player = useFramePlayer({
+    path: video.localUri,
+    frameTable,
+    initialFrameIndex: getNearestFrameIndex(frameTable, focusedMarker?.timeMs ?? 0),
+  });
+  const edits = useMarkerEdits(video.id, player, setFocusedMarker);
+
+  useTimingActivity();
+  useStaleSheetGuard(video.id);
+  useFocusEffect(useCallback(() => () => player.pause(), [player]));
+
+  const contextValue: EditorContextValue = {
+    ...results,
+    video,
+    markers,
+    player,
+    edits,
+    focusedMarker,
+    seekToMarker: ({ timeMs }) => player.seekToFrame(getNearestFrameIndex(frameTable, timeMs)),
+    openMarkerSheet(marker) {
+      player.pause();
+      setSheetMarker(marker);
+    },
+  };
+
+  return (
+    <EditorContext value={contextValue}>
+      <EditorLayout isStartRequested={isStartRequested} />
+      {sheetMarker && (
+        <Overlay>
+          {/* An Overlay renders its children outside this tree. */}
+          <EditorContext value={contextValue}>
+            <MarkerSheet marker={sheetMarker} onClose={() => setSheetMarker(null)} />
+          </EditorContext>
+        </Overlay>
+      )}
+    </EditorContext>
+  );
+}

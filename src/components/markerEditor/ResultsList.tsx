@@ -1,0 +1,78 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { FinishResult, LapResult } from '@/domain/timing/results';
+import { spacing } from '@/theme';
+
+import { useEditorContext } from './EditorContext';
+import { EDIT_BUTTON_INSET } from './MarkerRow';
+import { ResultRow } from './ResultRow';
+import type { ResultColumn } from './resultRows';
+import { StartRow } from './StartRow';
+import { AppText } from '../ui/AppText';
+
+type Result = FinishResult | LapResult;
+type ResultsListProps = { results: Result[]; columns: ResultColumn[]; emptyMessage: string };
+
+export function ResultsList({ results, columns, emptyMessage }: ResultsListProps): ReactNode {
+  const { focusedMarker } = useEditorContext();
+  const listRef = useRef<FlashListRef<Result>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const focusedIndex = results.findIndex(({ marker }) => marker.id === focusedMarker?.id);
+
+  useEffect(() => {
+    if (!isLoaded || focusedIndex < 0) return;
+    listRef.current?.scrollToIndex({ index: focusedIndex, viewPosition: 1 });
+  }, [focusedIndex, isLoaded]);
+
+  return (
+    <>
+      {results.length > 0 && (
+        <View aria-hidden style={styles.columnTitles}>
+          {columns.map(({ title, minWidth }) => (
+            <AppText
+              key={title}
+              variant="caption"
+              color="onSurfaceMuted"
+              maxFontSizeMultiplier={1.1}
+              style={[styles.columnTitle, { minWidth }]}
+            >
+              {title}
+            </AppText>
+          ))}
+        </View>
+      )}
+      <FlashList
+        ref={listRef}
+        testID="results-list"
+        data={results}
+        keyExtractor={({ marker }) => marker.id}
+        renderItem={({ item }) => <ResultRow result={item} columns={columns} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onLoad={() => setIsLoaded(true)}
+        ListEmptyComponent={
+          <AppText variant="label" color="onSurfaceMuted" style={styles.emptyMessage}>
+            {emptyMessage}
+          </AppText>
+        }
+        ListFooterComponent={StartRow}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columnTitles: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    paddingRight: EDIT_BUTTON_INSET,
+    paddingBottom: 2,
+  },
+  columnTitle: { paddingLeft: spacing.xs, textAlign: 'right' },
+  emptyMessage: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
+});

@@ -1,0 +1,91 @@
+import { type ReactNode, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { formatInteger } from '@/domain/format/formatQuantity';
+import type { Marker } from '@/domain/timing/types';
+import { colors, radii, sizes, spacing } from '@/theme';
+
+import { useEditorContext } from './EditorContext';
+import { FINISH_COLUMNS, LAP_COLUMNS } from './resultRows';
+import { ResultsList } from './ResultsList';
+import { SaveToSheetButton } from '../sheetPicker/SaveToSheetButton';
+import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
+
+const NO_START_MESSAGE =
+  'Go to the frame where the race begins, such as the flash of the gun, and tap Set Start.';
+
+const TABS = {
+  finish: {
+    title: 'Finishes',
+    columns: FINISH_COLUMNS,
+    emptyMessage: 'Go to the frame where an athlete reaches the line, and tap Add Finish.',
+  },
+  lap: {
+    title: 'Laps',
+    columns: LAP_COLUMNS,
+    emptyMessage: 'Tap Add Lap at each split. Name the laps to time several athletes.',
+  },
+};
+const TAB_KINDS = ['finish', 'lap'] as const;
+
+/** A chosen tab applies until another marker is focused, which shows that marker's tab. */
+type TabChoice = { kind: keyof typeof TABS; focusedMarker: Marker | null };
+
+export function ResultsPanel({ style }: { style: StyleProp<ViewStyle> }): ReactNode {
+  const { video, start, finishResults, lapResults, focusedMarker } = useEditorContext();
+  const [choice, setChoice] = useState<TabChoice | null>(null);
+  const focusedKind = focusedMarker?.kind === 'lap' ? 'lap' : 'finish';
+  const selectedKind = choice?.focusedMarker === focusedMarker ? choice.kind : focusedKind;
+  const resultsByKind = { finish: finishResults, lap: lapResults };
+
+  return (
+    <View testID="results" style={[styles.panel, style]}>
+      <View style={styles.header}>
+        <View role="tablist" style={styles.tabs}>
+          {TAB_KINDS.map((kind) => (
+            <Touchable
+              key={kind}
+              role="tab"
+              aria-selected={kind === selectedKind}
+              style={styles.tab}
+              onPress={() => setChoice({ kind, focusedMarker })}
+            >
+              <AppText
+                variant={kind === selectedKind ? 'bodyStrong' : 'body'}
+                color={kind === selectedKind ? 'onSurface' : 'onSurfaceMuted'}
+                numberOfLines={1}
+              >
+                {`${TABS[kind].title} ${formatInteger(resultsByKind[kind].length)}`}
+              </AppText>
+            </Touchable>
+          ))}
+        </View>
+        <SaveToSheetButton videoId={video.id} />
+      </View>
+      <ResultsList
+        key={selectedKind}
+        results={resultsByKind[selectedKind]}
+        columns={TABS[selectedKind].columns}
+        emptyMessage={start ? TABS[selectedKind].emptyMessage : NO_START_MESSAGE}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.surfaceRaised },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingTop: spacing.xs,
+  },
+  tabs: { flex: 1, flexDirection: 'row' },
+  tab: {
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+  },
+});

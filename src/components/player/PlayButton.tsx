@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { useTransportState } from '@/hooks/useTransportState';
+
+import type { Transport } from './Transport';
+import { IconButton } from '../ui/IconButton';
+
+export function PlayButton({ transport }: { transport: Transport }): ReactNode {
+  const isPlaying = useTransportState(transport, (state) => state.isPlaying);
+
+  function startPlayback(): void {
+    const isAtEnd = transport.getState().frameIndex === transport.frameTable.length - 1;
+    if (isAtEnd) transport.seekToFrame(0);
+    transport.play();
+  }
+
+  return (
+    <IconButton
+      icon={isPlaying ? 'pause' : 'play'}
+      label={isPlaying ? 'Pause' : 'Play'}
+      variant="filled"
+      testID="play-pause"
+      onPress={() => (isPlaying ? transport.pause() : startPlayback())}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, type ColorToken, radii, sizes, spacing } from '@/theme';
+
+import { AppText } from '../ui/AppText';
+import { Icon, type IconName } from '../ui/Icon';
+import { Touchable, type TouchableProps } from '../ui/Touchable';
+
+type VideoToolButtonProps = Omit<TouchableProps, 'children'> & {
+  icon: IconName;
+  iconColor?: ColorToken;
+  /** The accessibility label. */
+  label: string;
+  text?: string;
+};
+
+/** A button over video. It is drawn smaller than its touch target, to hide less of the frame. */
+export function VideoToolButton({
+  icon,
+  iconColor,
+  label,
+  text,
+  style,
+  ...touchableProps
+}: VideoToolButtonProps): ReactNode {
+  return (
+    <Touchable aria-label={label} style={[styles.target, style]} {...touchableProps}>
+      <View style={styles.content}>
+        <Icon name={icon} size={16} color={iconColor} />
+        {text ? (
+          <AppText variant="captionStrong" numberOfLines={1} style={styles.text}>
+            {text}
+          </AppText>
+        ) : null}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+  },
+  content: {
+    minHeight: 32,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.sm,
+    backgroundColor: colors.scrim,
+  },
+  text: { flexShrink: 1 },
+});

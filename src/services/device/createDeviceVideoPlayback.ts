@@ -1,5 +1,0 @@
-import type { VideoPlayback } from '../VideoPlayback';
-
-export function createDeviceVideoPlayback(): VideoPlayback {
-  return {};
-}
