@@ -1,4 +1,4 @@
-import { formatCount } from '@/domain/format/formatQuantity';
+import { createSheetMenuItem } from '@/components/sheetPicker/createSheetMenuItem';
 import { validateName } from '@/domain/names';
 import { MANUAL_LOG_NAME } from '@/domain/stopwatch/stopwatchState';
 import { useCreateSheetMutation, useListSheetsQuery } from '@/store/sheets/sheetsApi';
@@ -17,7 +17,7 @@ export function useTargetSheet(): { targetName: string; showTargetMenu(): void }
 
   const manualLog = sheets.find((sheet) => sheet.isManualLog);
   const choices = [
-    { id: null, name: manualLog?.name ?? MANUAL_LOG_NAME, rowCount: manualLog?.rowCount ?? 0 },
+    { name: MANUAL_LOG_NAME, rowCount: 0, isManualLog: true, ...manualLog, id: null },
     ...sheets.filter((sheet) => !sheet.isManualLog),
   ];
   const target = choices.find(({ id }) => id === targetSheetId) ?? choices[0];
@@ -36,12 +36,10 @@ export function useTargetSheet(): { targetName: string; showTargetMenu(): void }
   }
 
   function showTargetMenu(): void {
-    const sheetItems = choices.map(({ id, name, rowCount }): MenuItem => ({
-      label: name,
-      description: formatCount(rowCount, 'row'),
-      icon: id === null ? 'stopwatch-outline' : 'grid-outline',
-      isSelected: id === target.id,
-      onPress: () => dispatch(setTargetSheet(id)),
+    const sheetItems = choices.map((sheet): MenuItem => ({
+      ...createSheetMenuItem(sheet),
+      isSelected: sheet === target,
+      onPress: () => dispatch(setTargetSheet(sheet.id)),
     }));
     showMenu({
       title: 'Log runs to',

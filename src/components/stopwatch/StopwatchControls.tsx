@@ -1,7 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatIsoDate } from '@/domain/format/formatDate';
 import { type ClockReading, getReadingAtTouch } from '@/domain/stopwatch/elapsedTime';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
@@ -37,13 +36,12 @@ export function StopwatchControls({ height }: { height: number }): ReactNode {
   const isStopped = useAppSelector(selectIsStopwatchStopped);
   const previousPressRef = useRef<{ command: Command; monotonicMs: number }>(null);
 
-  function dispatchCommand(command: Command, now: ClockReading): void {
-    if (command === 'Start') {
-      dispatch(startRun({ id: crypto.createUuid(), date: formatIsoDate(now.wallMs), now }));
-    } else {
-      dispatch({ Stop: stopRun, Lap: addLap, Resume: resumeRun }[command](now));
-    }
-  }
+  const actionCreators = {
+    Start: (now: ClockReading) => startRun(now, crypto.createUuid()),
+    Stop: stopRun,
+    Lap: addLap,
+    Resume: resumeRun,
+  };
 
   function handleTouchDown(command: Command, touchTimestampMs?: number): void {
     const now = getReadingAtTouch(readClocks(clock), touchTimestampMs);
@@ -56,7 +54,7 @@ export function StopwatchControls({ height }: { height: number }): ReactNode {
 
     previousPressRef.current = { command, monotonicMs: now.monotonicMs };
     haptics.playFeedback('impact');
-    dispatchCommand(command, now);
+    dispatch(actionCreators[command](now));
   }
 
   const secondaryCommand = isStopped ? 'Resume' : 'Lap';

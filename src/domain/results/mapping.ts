@@ -29,10 +29,13 @@ function findFieldByTitleAndType(column: Column): ResultField | null {
   return field && createFieldColumn(field).type === column.type ? field : null;
 }
 
-/** Laps are skipped together, by skipping the first. */
-function isSkipped(field: ResultField, mapping: ColumnMapping): boolean {
-  const isLap = field === 'moreLaps' || findLapNumber(field) !== null;
-  return mapping[isLap ? 'lap1' : field] === 'skip';
+/** Returns the field that decides whether `field` is skipped. All laps follow the first. */
+function getSkipControl(field: ResultField): ResultField {
+  return field === 'moreLaps' || findLapNumber(field) !== null ? 'lap1' : field;
+}
+
+export function canSkipField(field: ResultField): boolean {
+  return field !== 'time' && getSkipControl(field) === field;
 }
 
 /**
@@ -50,7 +53,7 @@ export function resolveMapping(
 
   for (const field of fields) {
     const target = preferred[field];
-    if (isSkipped(field, preferred)) mapping[field] = 'skip';
+    if (preferred[getSkipControl(field)] === 'skip') mapping[field] = 'skip';
     else if (target === 'new') mapping[field] = target;
     else if (typeof target === 'number' && unusedColumns.delete(target)) mapping[field] = target;
     else unmappedFields.add(field);

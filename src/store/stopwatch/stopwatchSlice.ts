@@ -1,5 +1,6 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
+import { formatIsoDate } from '@/domain/format/formatDate';
 import type { ResultLocation } from '@/domain/results/types';
 import {
   advanceAfterBackground,
@@ -41,26 +42,30 @@ export const stopwatchSlice = createSlice({
       state.checkpoint &&= advanceAfterBackground(state.checkpoint, now);
     },
 
-    startRun(state, action: PayloadAction<{ id: string; date: string; now: ClockReading }>) {
-      if (state.checkpoint) return;
-      const { id, date, now } = action.payload;
-      const startedAt = Math.round(now.wallMs);
-      state.run = {
-        ...state.nextRunNames,
-        id,
-        date,
-        startedAt,
-        lapsMs: [],
-        totalMs: 0,
-        sheetId: state.targetSheetId,
-      };
-      state.checkpoint = { ...now, elapsedMs: 0 };
-      state.savedLocation = null;
+    startRun: {
+      prepare: (now: ClockReading, id: string) => ({
+        payload: { now, id, date: formatIsoDate(now.wallMs) },
+      }),
+      reducer(state, action: PayloadAction<{ now: ClockReading; id: string; date: string }>) {
+        if (state.checkpoint) return;
+        const { now, ...identity } = action.payload;
+        state.run = {
+          ...identity,
+          ...state.nextRunNames,
+          startedAt: Math.round(now.wallMs),
+          lapsMs: [],
+          totalMs: 0,
+          sheetId: state.targetSheetId,
+        };
+        state.checkpoint = { ...now, elapsedMs: 0 };
+        state.savedLocation = null;
+      },
     },
     addLap(state, { payload: now }: PayloadAction<ClockReading>) {
       if (!state.run || !state.checkpoint) return;
       state.checkpoint = advanceInForeground(state.checkpoint, now);
-      const lapMs = Math.round(state.checkpoint.elapsedMs) - sumDurations(state.run.lapsMs);
+      const lapMs =
+        Math.round(state.checkpoint.elapsedMs) - sumDurations(original(state.run.lapsMs));
       if (lapMs > 0) state.run.lapsMs.push(lapMs);
     },
     stopRun(state, { payload: now }: PayloadAction<ClockReading>) {
