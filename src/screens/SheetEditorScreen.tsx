@@ -1,7 +1,70 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { TabScreen } from '@/components/ui/TabScreen';
+import { SheetEditor } from '@/components/sheetEditor/SheetEditor';
+import { Button } from '@/components/ui/Button';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { useGetSheetQuery } from '@/store/sheets/sheetsApi';
+
+/** `row` and `col` are the keys of the cell to select. `row` alone selects the whole row. */
+type RouteParams = { sheetId: string; row?: string; col?: string };
 
 export function SheetEditorScreen(): ReactNode {
-  return <TabScreen title="SheetEditor" />;
+  const { sheetId, row, col } = useLocalSearchParams<RouteParams>();
+  const { currentData: sheet, error, refetch } = useGetSheetQuery(sheetId);
+  const insets = useSafeAreaInsets();
+
+  if (sheet === null) {
+    return (
+      <Screen>
+        <ScreenHeader title="Sheet" />
+        <StateMessage
+          icon="grid"
+          title="This sheet was deleted"
+          message="Your other sheets and your videos are not affected."
+        >
+          <Button label="Go to Sheets" onPress={() => router.dismissTo('/sheets')} />
+        </StateMessage>
+      </Screen>
+    );
+  }
+
+  if (sheet === undefined) {
+    return (
+      <Screen>
+        <ScreenHeader title="Sheet" />
+        {error ? (
+          <ErrorState title="This sheet could not be opened" error={error} onRetry={refetch} />
+        ) : (
+          <LoadingState />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom safe area, which the panels already pad.
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.fill}
+    >
+      <Screen edges={['top', 'left', 'right']}>
+        <SheetEditor
+          key={[sheetId, row, col].join()}
+          sheet={sheet}
+          initialSelection={row ? { row: Number(row), col: col ? Number(col) : null } : null}
+        />
+      </Screen>
+    </KeyboardAvoidingView>
+  );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { formatGap, formatSeconds, formatTime } from '../../format/formatTime';
 import { parseTime, readTimeMs } from './parseTime';
+import { formatGap, formatSeconds, formatTime } from '../../format/formatTime';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 300 };
 const timeMsArbitrary = fc.integer({ min: 0, max: 999 * 3_600_000 });

@@ -1,6 +1,6 @@
-import { formatTime } from '../../format/formatTime';
 import { normalizeInput } from './normalizeInput';
 import { acceptValue, type ParseResult, rejectValue } from './parseResult';
+import { formatTime } from '../../format/formatTime';
 
 /** Results without a time: did not finish, did not start, disqualified. */
 export const TIME_STATUSES = ['DNF', 'DNS', 'DQ'] as const;
@@ -10,7 +10,8 @@ export type TimeStatus = (typeof TIME_STATUSES)[number];
 const MAX_HOURS = 1000;
 const MS_PER_HOUR = 3_600_000;
 
-const CANONICAL_PATTERN = /^(?:(\d+):)?([0-5]?\d):([0-5]\d)\.(\d{3})$/;
+/** Matches exactly the output of formatTime. */
+const CANONICAL_PATTERN = /^(?!0\d)(?:([1-9]\d*):(?=\d\d))?([0-5]?\d):([0-5]\d)\.(\d{3})$/;
 
 /** Each pattern captures hours, minutes, seconds and the fraction. Any of them may be absent. */
 const TIME_PATTERNS = [
@@ -78,6 +79,7 @@ function sumTimeParts(hours = '', minutes = '', seconds = ''): number {
 
 /** Parses a typed time to m:ss.SSS, h:mm:ss.SSS or a TimeStatus. Blank `text` yields "". */
 export function parseTime(text: string): ParseResult {
+  if (CANONICAL_PATTERN.test(text)) return acceptValue(text);
   const spacedInput = normalizeInput(text);
   if (spacedInput === '') return acceptValue('');
 

@@ -1,0 +1,84 @@
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { type ColumnFrame, ROW_HEIGHT } from '@/domain/grid/gridGeometry';
+import type { Column } from '@/domain/sheets/types';
+import { colors } from '@/theme';
+
+import { ColumnHeader } from './ColumnHeader';
+import { ColumnResizeHandle } from './ColumnResizeHandle';
+import type { GridViewport } from './useGridViewport';
+import { IconButton } from '../ui/IconButton';
+
+export type ColumnHandlers = {
+  onPressColumn(column: Column): void;
+  onAddColumn(): void;
+  /** If set, the selected column has a resize handle. */
+  onResizeColumn?(col: number, width: number): void;
+};
+
+type GridHeaderProps = ColumnHandlers & {
+  viewport: GridViewport;
+  selectedColumnKey: number | null;
+};
+
+/** The column titles. They follow the horizontal scroll offset on the UI thread. */
+export function GridHeader({
+  viewport,
+  selectedColumnKey,
+  onPressColumn,
+  onAddColumn,
+  onResizeColumn,
+}: GridHeaderProps): ReactNode {
+  const { scrollOffset } = viewport.horizontalAxis;
+  const scrollStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: -scrollOffset.get() }],
+  }));
+
+  function renderHeader(frame: ColumnFrame): ReactNode {
+    const isSelected = frame.column.key === selectedColumnKey;
+    return (
+      <Fragment key={frame.column.key}>
+        <ColumnHeader frame={frame} isSelected={isSelected} onPress={onPressColumn} />
+        {isSelected && onResizeColumn && (
+          <ColumnResizeHandle
+            frame={frame}
+            columnScale={viewport.columnScale}
+            onResize={onResizeColumn}
+          />
+        )}
+      </Fragment>
+    );
+  }
+
+  return (
+    <View style={[styles.header, { paddingLeft: viewport.rowHeaderWidth }]}>
+      <View style={[styles.pinnedPane, { width: viewport.pinnedWidth }]}>
+        {viewport.frames.pinned.map(renderHeader)}
+      </View>
+      <View style={styles.clip}>
+        <Animated.View style={[styles.pane, { width: viewport.scrollingWidth }, scrollStyle]}>
+          {viewport.mountedFrames.map(renderHeader)}
+          <IconButton
+            icon="add"
+            label="Add column"
+            color="accentText"
+            testID="add-column"
+            style={styles.addButton}
+            onPress={onAddColumn}
+          />
+        </Animated.View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { height: ROW_HEIGHT, flexDirection: 'row', backgroundColor: colors.surfaceRaised },
+  // A dragged resize handle passes over the scrolling pane.
+  pinnedPane: { zIndex: 1 },
+  clip: { flex: 1, overflow: 'hidden' },
+  pane: { height: ROW_HEIGHT },
+  addButton: { position: 'absolute', right: 4 },
+});

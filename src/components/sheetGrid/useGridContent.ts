@@ -1,0 +1,37 @@
+import { type ColumnFrames, extendToBlocks, type IndexRange } from '@/domain/grid/gridGeometry';
+import type { CellWindow, SheetLayout } from '@/domain/sheets/types';
+import { useGetCellWindowQuery } from '@/store/sheets/sheetsApi';
+
+const ROW_BLOCK_SIZE = 24;
+const COLUMN_BLOCK_SIZE = 4;
+
+type GridContent = {
+  /** While a window loads, this is the previous one, which overlaps it. */
+  cellWindow: CellWindow | undefined;
+  bestTimeColumnKeysByRow: ReadonlyMap<number, readonly number[]>;
+  isError: boolean;
+  refetch(): unknown;
+};
+
+/** Loads the mounted cells and a margin around them, so that cells have values when they mount. */
+export function useGridContent(
+  sheet: SheetLayout,
+  frames: ColumnFrames,
+  rowRange: IndexRange,
+  frameRange: IndexRange,
+): GridContent {
+  const rows = extendToBlocks(rowRange, ROW_BLOCK_SIZE);
+  const columns = extendToBlocks(frameRange, COLUMN_BLOCK_SIZE);
+  const windowFrames = [...frames.pinned, ...frames.scrolling.slice(columns.start, columns.end)];
+  const {
+    data: cellWindow,
+    isError,
+    refetch,
+  } = useGetCellWindowQuery({
+    sheetId: sheet.id,
+    rowKeys: sheet.rowKeys.slice(rows.start, rows.end),
+    columnKeys: windowFrames.map((frame) => frame.column.key),
+  });
+
+  return { cellWindow, bestTimeColumnKeysByRow: new Map(), isError, refetch };
+}
