@@ -1,0 +1,91 @@
+import type { Session } from '@/database/Database';
+import { listColumns } from '@/database/sheets/columnRepository';
+import { countRows } from '@/database/sheets/rowRepository';
+import { findSheet } from '@/database/sheets/sheetRepository';
+import { listSampleRows, listTrendRows } from '@/database/trendRepository';
+import { MAX_ROW_COUNT } from '@/domain/sheets/limits';
+import type { CellAddress, Column } from '@/domain/sheets/types';
+import {
+  detectColumns,
+  type DetectedColumns,
+  getInspectedColumns,
+} from '@/domain/trends/detectColumns';
+import { findSparkline, type Sparkline } from '@/domain/trends/sparkline';
+import { listEventBests } from '@/domain/trends/statistics';
+import { createTrendPoints, sortChronologically } from '@/domain/trends/trendPoints';
+import type { FieldColumns, TrendPoint } from '@/domain/trends/types';
+
+// The highlight is read again after every edit, so its work is bounded at any sheet size.
+const MAX_HIGHLIGHTED_COLUMN_COUNT = 12;
+const MAX_HIGHLIGHT_CELL_COUNT = MAX_ROW_COUNT;
+
+const SPARKLINE_ROW_COUNT = 200;
+
+/** The user's choices, which override the detected columns. */
+export type ColumnChoices = { timeColumnKey?: number; fields?: Partial<FieldColumns> };
+
+export type Trend = {
+  sheetName: string;
+  columns: readonly Column[];
+  timeColumns: readonly Column[];
+  /** Null if the sheet has no time column. */
+  timeColumn: Column | null;
+  fields: FieldColumns;
+  /** Of every event, in chronological order. */
+  points: readonly TrendPoint[];
+};
+
+async function readColumns(
+  session: Session,
+  sheetId: string,
+): Promise<DetectedColumns & { columns: Column[] }> {
+  const columns = await listColumns(session, sheetId);
+  const sampleRows = await listSampleRows(session, sheetId, getInspectedColumns(columns));
+  return { columns, ...detectColumns(columns, sampleRows) };
+}
+
+/** Resolves to null if the sheet does not exist. */
+export async function readTrend(
+  session: Session,
+  sheetId: string,
+  choices: ColumnChoices,
+): Promise<Trend | null> {
+  const sheet = await findSheet(session, sheetId);
+  if (!sheet) return null;
+  const { columns, timeColumns, fields: detectedFields } = await readColumns(session, sheetId);
+  const timeColumn =
+    timeColumns.find(({ key }) => key === choices.timeColumnKey) ?? timeColumns.at(0) ?? null;
+  const fields = { ...detectedFields, ...choices.fields };
+  const rows = timeColumn ? await listTrendRows(session, sheetId, { timeColumn, fields }) : [];
+  const points = sortChronologically(createTrendPoints(rows));
+  return { sheetName: sheet.name, columns, timeColumns, timeColumn, fields, points };
+}
+
+/** Returns the cell of each event's best time, in as many result columns as the limits allow. */
+export async function listBestTimeCells(session: Session, sheetId: string): Promise<CellAddress[]> {
+  const { resultColumns, fields } = await readColumns(session, sheetId);
+  const rowCount = await countRows(session, sheetId);
+  const columnCount = Math.min(
+    MAX_HIGHLIGHTED_COLUMN_COUNT,
+    Math.floor(MAX_HIGHLIGHT_CELL_COUNT / Math.max(1, rowCount)),
+  );
+
+  const cells: CellAddress[] = [];
+  for (const timeColumn of resultColumns.slice(0, columnCount)) {
+    const query = { timeColumn, fields: { event: fields.event } };
+    const points = createTrendPoints(await listTrendRows(session, sheetId, query));
+    cells.push(...listEventBests(points).map(({ row }) => ({ row, col: timeColumn.key })));
+  }
+  return cells;
+}
+
+export async function readSparkline(session: Session, sheetId: string): Promise<Sparkline | null> {
+  const { resultColumns, fields } = await readColumns(session, sheetId);
+  if (resultColumns.length === 0) return null;
+  const rows = await listTrendRows(session, sheetId, {
+    timeColumn: resultColumns[0],
+    fields,
+    latestRowCount: SPARKLINE_ROW_COUNT,
+  });
+  return findSparkline(sortChronologically(createTrendPoints(rows)));
+}
