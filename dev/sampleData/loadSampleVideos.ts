@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 
-import { soloSessions } from '@/database/schema/soloSessions';
 import type { AppThunk } from '@/store/types';
 
+import { addSampleSoloSession } from './addSampleSoloSession';
 import { addSampleVideo, type SampleVideo } from './addSampleVideo';
 
 export const SOLO_SPRINT: SampleVideo = {
@@ -13,9 +13,12 @@ export const SOLO_SPRINT: SampleVideo = {
   ],
 };
 
+function getSoloTimeMs(nowMs: number, minute: number): number {
+  return dayjs(nowMs).subtract(2, 'day').hour(18).minute(minute).valueOf();
+}
+
 function createSampleVideos(nowMs: number, soloSessionId: string): SampleVideo[] {
   const raceClip = require('../clips/race/sprint-100m-50fps.mp4');
-  const soloHour = dayjs(nowMs).subtract(2, 'day').hour(18);
   return [
     {
       clip: raceClip,
@@ -39,7 +42,7 @@ function createSampleVideos(nowMs: number, soloSessionId: string): SampleVideo[]
     {
       clip: require('../clips/race/solo-30m-120fps.mp4'),
       title: '30 m starts, clip 2',
-      createdAt: soloHour.minute(5).valueOf(),
+      createdAt: getSoloTimeMs(nowMs, 5),
       soloSessionId,
       markers: [
         { kind: 'start', timeMs: 1250 },
@@ -49,26 +52,17 @@ function createSampleVideos(nowMs: number, soloSessionId: string): SampleVideo[]
     {
       ...SOLO_SPRINT,
       title: '30 m starts, clip 1',
-      createdAt: soloHour.minute(3).valueOf(),
+      createdAt: getSoloTimeMs(nowMs, 3),
       soloSessionId,
     },
   ];
 }
 
 export function loadSampleVideos(): AppThunk {
-  return async (dispatch, _getState, { services: { clock, crypto }, database }) => {
-    const soloSessionId = crypto.createUuid();
-    await database.write((session) =>
-      session.insert(soloSessions).values({
-        id: soloSessionId,
-        clipCount: 2,
-        clipLengthSec: 6,
-        restSec: 120,
-        state: 'done',
-        completedClips: 2,
-      }),
-    );
-    for (const sample of createSampleVideos(clock.getWallTimeMs(), soloSessionId)) {
+  return async (dispatch, _getState, { services: { clock } }) => {
+    const nowMs = clock.getWallTimeMs();
+    const soloSessionId = await dispatch(addSampleSoloSession(getSoloTimeMs(nowMs, 2)));
+    for (const sample of createSampleVideos(nowMs, soloSessionId)) {
       await dispatch(addSampleVideo(sample));
     }
   };

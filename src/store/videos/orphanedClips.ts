@@ -1,4 +1,5 @@
 import { listFileDeletions } from '@/database/fileDeletionRepository';
+import { linkAdoptedSoloClip } from '@/database/soloSessionRepository';
 import { listClipPaths } from '@/database/videoRepository';
 import { CLIP_DIRECTORY, findVideoIdInPath, getDamagedFilePath } from '@/domain/video/clipPaths';
 import { InvalidClipError } from '@/domain/video/InvalidClipError';
@@ -28,7 +29,13 @@ export function adoptOrphanedClip({ path, modifiedAt }: StoredFile): AppThunk {
     const videoId = findVideoIdInPath(path) ?? crypto.createUuid();
     try {
       await dispatch(
-        saveClip({ videoId, path, title: RECOVERED_VIDEO_TITLE, createdAt: modifiedAt }),
+        saveClip({
+          videoId,
+          path,
+          title: RECOVERED_VIDEO_TITLE,
+          createdAt: modifiedAt,
+          writeRelatedRows: (session) => linkAdoptedSoloClip(session, videoId),
+        }),
       );
     } catch (error) {
       if (!(error instanceof InvalidClipError)) throw error;

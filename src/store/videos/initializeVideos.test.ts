@@ -1,0 +1,130 @@
+import { addTestVideo } from '@dev/testing/addTestVideo';
+import { relaunchServices, TEST_START_TIME_MS } from '@dev/testing/createTestServices';
+import { getClipPath } from '@dev/testing/getClipPath';
+import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
+import { listStoredPaths, listStoredVideos } from '@dev/testing/videoLibrary';
+
+import { videosApi } from './videosApi';
+
+const VIDEO_ID = '785d0776-0382-424d-8c48-859f85c1dd48';
+const CLIP_PATH = `media/clips/${VIDEO_ID}.mp4`;
+
+let app: TestApp;
+
+beforeEach(async () => {
+  app = await startTestApp();
+});
+
+function storeFile(clipName: string, path = CLIP_PATH) {
+  return app.services.files.copyFromUri(getClipPath(clipName), path);
+}
+
+async function relaunchApp() {
+  app = await startTestApp(relaunchServices(app.services));
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+describe('a clip file without a row', () => {
+  it('is adopted with its ID and modification time', async () => {
+    await storeFile('numbered/constant-60fps.mp4');
+    app.services.clock.shiftWallTime(60_000);
+
+    await relaunchApp();
+
+    expect(await listStoredVideos(app)).toMatchObject([
+      { id: VIDEO_ID, title: 'Recovered video', createdAt: TEST_START_TIME_MS, fps: 60 },
+    ]);
+  });
+
+  it('is adopted once', async () => {
+    await storeFile('numbered/constant-60fps.mp4', 'media/clips/recording.mp4');
+
+    await relaunchApp();
+    await relaunchApp();
+
+    expect(await listStoredVideos(app)).toHaveLength(1);
+  });
+
+  it('is adopted at the next launch after a failed write', async () => {
+    await storeFile('numbered/constant-60fps.mp4');
+    app.services.faults.setActive('databaseFailure');
+    await relaunchApp();
+    app.services.faults.setActive('databaseFailure', false);
+
+    await relaunchApp();
+
+    expect(await listStoredVideos(app)).toMatchObject([{ id: VIDEO_ID }]);
+  });
+
+  it('is not quarantined after a failed read', async () => {
+    await storeFile('numbered/constant-60fps.mp4');
+    jest.spyOn(app.services.files, 'readRange').mockRejectedValue(new Error('EIO'));
+
+    await relaunchApp();
+
+    expect(listStoredPaths(app)).toEqual([CLIP_PATH]);
+  });
+
+  it('is quarantined if it does not parse', async () => {
+    await storeFile('invalid/truncated-no-index.mp4');
+
+    await relaunchApp();
+
+    expect(listStoredPaths(app)).toEqual([`media/damaged/${VIDEO_ID}.mp4`]);
+  });
+
+  it('is deleted if it is empty', async () => {
+    await storeFile('invalid/empty.mp4');
+
+    await relaunchApp();
+
+    expect(listStoredPaths(app)).toEqual([]);
+  });
+});
+
+describe('a deletion whose files remain', () => {
+  let deleteFile: jest.SpyInstance;
+
+  beforeEach(async () => {
+    const video = await addTestVideo(app);
+    deleteFile = jest.spyOn(app.services.files, 'deleteFile').mockRejectedValue(new Error('EIO'));
+    await app.store.dispatch(videosApi.endpoints.deleteVideo.initiate(video.id)).unwrap();
+  });
+
+  it('is completed', async () => {
+    deleteFile.mockRestore();
+
+    await relaunchApp();
+
+    expect(listStoredPaths(app)).toEqual([]);
+  });
+
+  it('is not reverted by adoption', async () => {
+    await relaunchApp();
+
+    expect(await listStoredVideos(app)).toEqual([]);
+  });
+});
+
+it('deletes the files of an interrupted import', async () => {
+  await storeFile('numbered/ntsc.mp4', `media/temporary/${VIDEO_ID}.tmp`);
+  app.services.videoPicker.hasCachedCopy = true;
+
+  await relaunchApp();
+
+  expect(listStoredPaths(app)).toEqual([]);
+  expect(app.services.videoPicker.hasCachedCopy).toBe(false);
+});
+
+it('retries a failed thumbnail', async () => {
+  app.services.thumbnails.isFailing = true;
+  const video = await addTestVideo(app);
+  expect(video.thumbnailPath).toBeNull();
+  app.services.thumbnails.isFailing = false;
+
+  await relaunchApp();
+
+  expect(await listStoredVideos(app)).toMatchObject([
+    { thumbnailPath: `media/thumbnails/${video.id}.jpg` },
+  ]);
+});
