@@ -3,8 +3,10 @@
 /** Complete clips and recordings in progress. A file here without a row is adopted at launch. */
 export const CLIP_DIRECTORY = 'media/clips';
 export const THUMBNAIL_DIRECTORY = 'media/thumbnails';
-/** Files that are not yet complete or validated. This directory is emptied at launch. */
+/** Imports that are not yet validated. This directory is emptied at launch. */
 export const TEMPORARY_DIRECTORY = 'media/temporary';
+/** Partial downloads of a restore. They survive a launch, so that it can resume. */
+export const DOWNLOAD_DIRECTORY = 'media/downloads';
 /** Interrupted recordings that do not parse. They stay until the user deletes them. */
 export const DAMAGED_CLIP_DIRECTORY = 'media/damaged';
 
@@ -12,6 +14,7 @@ export const MEDIA_DIRECTORIES = [
   CLIP_DIRECTORY,
   THUMBNAIL_DIRECTORY,
   TEMPORARY_DIRECTORY,
+  DOWNLOAD_DIRECTORY,
   DAMAGED_CLIP_DIRECTORY,
 ] as const;
 
@@ -26,6 +29,10 @@ export function getClipFilePath(videoId: string, extension: ClipExtension): stri
 
 export function getTemporaryFilePath(videoId: string): string {
   return `${TEMPORARY_DIRECTORY}/${videoId}.tmp`;
+}
+
+export function getDownloadFilePath(videoId: string): string {
+  return `${DOWNLOAD_DIRECTORY}/${videoId}.part`;
 }
 
 export function getThumbnailFilePath(videoId: string): string {
