@@ -1,3 +1,10 @@
-export class FakeLocale {
-  constructor(readonly dependencies?: object) {}
+import type { DecimalMark } from '@/domain/csv/csvFormat';
+import type { Locale } from '@/services/Locale';
+
+export class FakeLocale implements Locale {
+  decimalMark: DecimalMark = '.';
+
+  getDecimalMark(): DecimalMark {
+    return this.decimalMark;
+  }
 }

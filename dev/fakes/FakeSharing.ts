@@ -1,3 +1,11 @@
-export class FakeSharing {
-  constructor(readonly dependencies?: object) {}
+import type { Sharing } from '@/services/Sharing';
+
+type SharedFile = Parameters<Sharing['shareFile']>[0];
+
+export class FakeSharing implements Sharing {
+  readonly sharedFiles: SharedFile[] = [];
+
+  async shareFile(file: SharedFile): Promise<void> {
+    this.sharedFiles.push(file);
+  }
 }

@@ -1,7 +1,56 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
 
+import { NewSheetPanel } from '@/components/sheets/NewSheetPanel';
+import { NoSheetsState } from '@/components/sheets/NoSheetsState';
+import { SheetList } from '@/components/sheets/SheetList';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { IconButton } from '@/components/ui/IconButton';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Overlay } from '@/components/ui/Overlay';
 import { TabScreen } from '@/components/ui/TabScreen';
+import { useListSheetsQuery } from '@/store/sheets/sheetsApi';
 
 export function SheetsScreen(): ReactNode {
-  return <TabScreen title="Sheets" />;
+  const { data: sheets, error, refetch } = useListSheetsQuery();
+  const [isPanelOpen, setIsPanelOpen] = useState(false);
+  const sheetNames = sheets?.map((sheet) => sheet.name) ?? [];
+  const hasSheets = sheetNames.length > 0;
+
+  function openCreatedSheet(sheetId: string): void {
+    setIsPanelOpen(false);
+    router.navigate(`/sheet/${sheetId}`);
+  }
+
+  function renderContent(): ReactNode {
+    if (error) return <ErrorState title="Could not load sheets" error={error} onRetry={refetch} />;
+    if (!sheets) return <LoadingState />;
+    if (!hasSheets) return <NoSheetsState onCreate={() => setIsPanelOpen(true)} />;
+    return <SheetList sheets={sheets} />;
+  }
+
+  const newSheetButton = (
+    <IconButton
+      icon="add"
+      label="New sheet"
+      variant="filled"
+      testID="new-sheet"
+      onPress={() => setIsPanelOpen(true)}
+    />
+  );
+
+  return (
+    <TabScreen title="Sheets" action={hasSheets && newSheetButton}>
+      {renderContent()}
+      {isPanelOpen && (
+        <Overlay>
+          <NewSheetPanel
+            existingNames={sheetNames}
+            onCreated={openCreatedSheet}
+            onClose={() => setIsPanelOpen(false)}
+          />
+        </Overlay>
+      )}
+    </TabScreen>
+  );
 }

@@ -77,6 +77,14 @@ export function listColumnValues(
   );
 }
 
+export function listCommentedColumnKeys(session: Session, sheetId: string): Promise<number[]> {
+  return selectJson(
+    session,
+    sql`SELECT json_group_array(DISTINCT col)
+        FROM cells WHERE sheet_id = ${sheetId} AND comment IS NOT NULL`,
+  );
+}
+
 export function readCellWindow(
   session: Session,
   sheetId: string,

@@ -6,10 +6,10 @@ import { assertColumnCount } from '@/domain/sheets/limits';
 import type { Column, ColumnChanges, ColumnDefinition } from '@/domain/sheets/types';
 
 import type { Session } from '../Database';
-import { sheetColumns } from '../schema/sheets';
 import { allocateKeys } from './allocateKeys';
 import { deleteColumnCells } from './cellRepository';
 import { selectJson } from './jsonQueries';
+import { sheetColumns } from '../schema/sheets';
 
 function matchColumn(sheetId: string, columnKey: number): SQL {
   return sql`sheet_id = ${sheetId} AND key = ${columnKey}`;

@@ -5,10 +5,10 @@ import { assertRowCount } from '@/domain/sheets/limits';
 import type { CellValueUpdate, SheetRow } from '@/domain/sheets/types';
 
 import type { Session } from '../Database';
-import { sheetRows } from '../schema/sheets';
 import { allocateKeys } from './allocateKeys';
 import { writeCellValues } from './cellRepository';
 import { selectJson } from './jsonQueries';
+import { sheetRows } from '../schema/sheets';
 
 export type NewRow = { markerId?: string | null; cells: readonly Omit<CellValueUpdate, 'row'>[] };
 

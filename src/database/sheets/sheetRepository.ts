@@ -6,9 +6,9 @@ import { MissingTargetError } from '@/domain/sheets/errors';
 import type { ColumnDefinition, Sheet, SheetLayout, SheetSummary } from '@/domain/sheets/types';
 
 import type { Session } from '../Database';
-import { sheets } from '../schema/sheets';
 import { addColumns, listColumns } from './columnRepository';
 import { listRowKeys } from './rowRepository';
+import { sheets } from '../schema/sheets';
 
 type SheetIdentity = { id: string; name: string; nowMs: number };
 

@@ -1,3 +1,7 @@
+import { getCell } from '@/database/sheets/cellRepository';
+import { listColumns } from '@/database/sheets/columnRepository';
+import { getSheet } from '@/database/sheets/sheetRepository';
+import type { SheetEdit } from '@/domain/sheets/edits';
 import {
   addTestSheet,
   editTestSheet,
@@ -5,11 +9,6 @@ import {
   type TestSheet,
 } from '@dev/testing/addTestSheet';
 import { startTestApp } from '@dev/testing/startTestApp';
-
-import { getCell } from '@/database/sheets/cellRepository';
-import { listColumns } from '@/database/sheets/columnRepository';
-import { getSheet } from '@/database/sheets/sheetRepository';
-import type { SheetEdit } from '@/domain/sheets/edits';
 
 import { sheetsApi } from './sheetsApi';
 
