@@ -1,7 +1,12 @@
 import dayjs from 'dayjs';
 
 import type { Entitlement } from '@/domain/entitlement/entitlement';
-import { type Billing, BillingError, type BillingErrorCode, type Product } from '@/services/Billing';
+import {
+  type Billing,
+  BillingError,
+  type BillingErrorCode,
+  type Product,
+} from '@/services/Billing';
 import type { Clock } from '@/services/Clock';
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
 

@@ -1,7 +1,62 @@
-import type { ReactNode } from 'react';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
 
-import { TabScreen } from '@/components/ui/TabScreen';
+import { SheetTrends } from '@/components/trends/SheetTrends';
+import { Button } from '@/components/ui/Button';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { useGoBack } from '@/hooks/useGoBack';
+import type { ColumnOverrides } from '@/store/trends/trendQueries';
+import { useGetTrendQuery } from '@/store/trends/trendsApi';
 
+/** The optional `col` parameter is the key of the time column to chart. */
 export function TrendsScreen(): ReactNode {
-  return <TabScreen title="Trends" />;
+  const { sheetId, col } = useLocalSearchParams<{ sheetId: string; col?: string }>();
+  const goBack = useGoBack(`/sheet/${sheetId}`);
+  const [overrides, setOverrides] = useState<ColumnOverrides>(
+    col ? { timeColumnKey: Number(col) } : {},
+  );
+  // While an opened row covers this screen, its edits must not each rebuild the chart.
+  const isFocused = useIsFocused();
+  const {
+    data: trend,
+    error,
+    refetch,
+  } = useGetTrendQuery({ sheetId, ...overrides }, { skip: !isFocused });
+
+  function renderFallback(): ReactNode {
+    if (error) return <ErrorState title="Trends did not load" error={error} onRetry={refetch} />;
+    if (trend === undefined) return <LoadingState />;
+    return (
+      <StateMessage icon="grid" title="Sheet not found" message="It may have been deleted.">
+        <Button
+          label="Go to Sheets"
+          testID="go-to-sheets"
+          onPress={() => router.dismissTo('/sheets')}
+        />
+      </StateMessage>
+    );
+  }
+
+  return (
+    <Screen hasGlow edges={['top', 'left', 'right']} testID="trends">
+      {trend && !error ? (
+        <SheetTrends
+          sheetId={sheetId}
+          trend={trend}
+          overrides={overrides}
+          onChangeOverrides={setOverrides}
+          onBack={goBack}
+        />
+      ) : (
+        <>
+          <ScreenHeader title="Trends" />
+          {renderFallback()}
+        </>
+      )}
+    </Screen>
+  );
 }

@@ -25,7 +25,9 @@ type PurchaseFormProps = { products: Product[]; onSuccess(): void };
 export function PurchaseForm({ products, onSuccess }: PurchaseFormProps): ReactNode {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
-  const [selectedId, setSelectedId] = useState(products.find(({ period }) => period === 'year')?.id);
+  const [selectedId, setSelectedId] = useState(
+    products.find(({ period }) => period === 'year')?.id,
+  );
   const [requestKind, setRequestKind] = useState<RequestKind>('purchase');
   const [failure, setFailure] = useState<BillingFailure | null>(null);
   const product = products.find(({ id }) => id === selectedId) ?? products[0];

@@ -3,8 +3,7 @@ import type { PremiumStatus } from './entitlement';
 export const MAX_FREE_SOLO_CLIP_COUNT = 3;
 
 export type AccessRequest =
-  | { feature: 'compare' | 'csvExport' | 'backup' }
-  | { feature: 'solo'; clipCount: number };
+  { feature: 'compare' | 'csvExport' | 'backup' } | { feature: 'solo'; clipCount: number };
 
 export type PremiumFeature = AccessRequest['feature'];
 

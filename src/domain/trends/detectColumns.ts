@@ -18,7 +18,8 @@ const MAX_INSPECTED_COLUMN_COUNT = 20;
 const ATHLETE_TITLE =
   /^(athlete|competitor|runner|swimmer|rider|player|student|label|who)(name)?$|^(first|last|full|sur)?name$/;
 const EVENT_TITLE = /^(event|distance|stroke|discipline|drill|exercise|course|test)(name)?$/;
-const NON_ATHLETE_TITLE = /^(note|comment|remark|condition|weather|location|venue|meet|team|club)s?$/;
+const NON_ATHLETE_TITLE =
+  /^(note|comment|remark|condition|weather|location|venue|meet|team|club)s?$/;
 const BIRTH_DATE_TITLE = /birth|^(born|dob)$/;
 const NON_RESULT_TITLE = /^(lap|lastlap|split|gap|behind|diff|rest|recovery)/;
 
@@ -78,7 +79,9 @@ export function detectColumns(
 
   const date = getFirstMatchKeys(
     filterByRole('date'),
-    columns.filter((column) => column.type === 'date' && !BIRTH_DATE_TITLE.test(getTitleKey(column))),
+    columns.filter(
+      (column) => column.type === 'date' && !BIRTH_DATE_TITLE.test(getTitleKey(column)),
+    ),
     filterByValues(inspected, sampleRows, ({ value }) => readIsoDate(value) !== null),
   ).slice(0, 1);
   const event = getFirstMatchKeys(

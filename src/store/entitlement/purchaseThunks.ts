@@ -1,5 +1,10 @@
 import type { Entitlement } from '@/domain/entitlement/entitlement';
-import { type Billing, BillingError, type BillingErrorCode, type Product } from '@/services/Billing';
+import {
+  type Billing,
+  BillingError,
+  type BillingErrorCode,
+  type Product,
+} from '@/services/Billing';
 
 import type { AppThunk } from '../types';
 import { selectHasAccess, selectPendingAction, setPendingAction } from './entitlementSlice';

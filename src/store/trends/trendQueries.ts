@@ -22,7 +22,7 @@ const MAX_HIGHLIGHT_CELL_COUNT = MAX_ROW_COUNT;
 const SPARKLINE_ROW_COUNT = 200;
 
 /** The user's choices, which override the detected columns. */
-export type ColumnChoices = { timeColumnKey?: number; fields?: Partial<FieldColumns> };
+export type ColumnOverrides = { timeColumnKey?: number; fields?: Partial<FieldColumns> };
 
 export type Trend = {
   sheetName: string;
@@ -48,14 +48,14 @@ async function readColumns(
 export async function readTrend(
   session: Session,
   sheetId: string,
-  choices: ColumnChoices,
+  overrides: ColumnOverrides,
 ): Promise<Trend | null> {
   const sheet = await findSheet(session, sheetId);
   if (!sheet) return null;
   const { columns, timeColumns, fields: detectedFields } = await readColumns(session, sheetId);
   const timeColumn =
-    timeColumns.find(({ key }) => key === choices.timeColumnKey) ?? timeColumns.at(0) ?? null;
-  const fields = { ...detectedFields, ...choices.fields };
+    timeColumns.find(({ key }) => key === overrides.timeColumnKey) ?? timeColumns.at(0) ?? null;
+  const fields = { ...detectedFields, ...overrides.fields };
   const rows = timeColumn ? await listTrendRows(session, sheetId, { timeColumn, fields }) : [];
   const points = sortChronologically(createTrendPoints(rows));
   return { sheetName: sheet.name, columns, timeColumns, timeColumn, fields, points };

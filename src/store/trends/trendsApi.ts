@@ -3,7 +3,7 @@ import type { Sparkline } from '@/domain/trends/sparkline';
 
 import { createQueryFn, databaseApi } from '../databaseApi';
 import {
-  type ColumnChoices,
+  type ColumnOverrides,
   listBestTimeCells,
   readSparkline,
   readTrend,
@@ -12,10 +12,10 @@ import {
 
 export const trendsApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
-    getTrend: build.query<Trend | null, { sheetId: string } & ColumnChoices>({
-      queryFn: createQueryFn(async ({ sheetId, ...choices }, { database }) =>
+    getTrend: build.query<Trend | null, { sheetId: string } & ColumnOverrides>({
+      queryFn: createQueryFn(async ({ sheetId, ...overrides }, { database }) =>
         // Immer skips a frozen object, and would otherwise visit and freeze every point.
-        Object.freeze(await database.read((session) => readTrend(session, sheetId, choices))),
+        Object.freeze(await database.read((session) => readTrend(session, sheetId, overrides))),
       ),
       providesTags: (_trend, _error, { sheetId }) => [{ type: 'Cells', id: sheetId }],
       structuralSharing: false,
