@@ -1,7 +1,7 @@
 import { purchaseProduct } from '@/store/entitlement/purchaseThunks';
 
-import { YEARLY_PRODUCT_ID } from '../fakes/FakeBilling';
 import type { TestApp } from './startTestApp';
+import { YEARLY_PRODUCT_ID } from '../fakes/FakeBilling';
 
 /** Makes a sandbox purchase of one year. Call it before setting the `offline` fault. */
 export async function activatePremium({ store }: Pick<TestApp, 'store'>): Promise<void> {

@@ -69,7 +69,10 @@ export function listTrendRows(
           'event', ${selectField('event')},
           'date', ${selectField('date')},
           'source', ${selectField('source')},
-          'linkedSource', CASE WHEN marker_id IS NOT NULL THEN 'video' ELSE 'other' END
+          'linkedSource', CASE
+            WHEN marker_id IS NOT NULL THEN 'video'
+            WHEN key IN (SELECT row FROM stopwatch_runs WHERE sheet_id = ${sheetId}) THEN 'manual'
+            ELSE 'other' END
         ) ORDER BY "index") FROM (${timedRows}) AS sheet_row`,
   );
 }

@@ -7,13 +7,13 @@ import { useProducts } from '@/hooks/useProducts';
 import { showToast } from '@/store/toastSlice';
 import { spacing } from '@/theme';
 
-import { AppText } from '../ui/AppText';
-import { LoadingState } from '../ui/LoadingState';
 import { BILLING_MESSAGES } from './billingMessages';
 import { PremiumFeatureList } from './PremiumFeatureList';
 import { PremiumLayout } from './PremiumLayout';
 import { ProductsFailure } from './ProductsFailure';
 import { PurchaseForm } from './PurchaseForm';
+import { AppText } from '../ui/AppText';
+import { LoadingState } from '../ui/LoadingState';
 
 type PaywallProps = {
   /** The feature that the user tried to use, and continues with after a purchase. */

@@ -5,10 +5,10 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useGoBack } from '@/hooks/useGoBack';
 import { selectEntitlement } from '@/store/entitlement/entitlementSlice';
 
-import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
 import { PremiumFeatureList } from './PremiumFeatureList';
 import { PremiumLayout } from './PremiumLayout';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
 
 /** The purchase screen of a subscriber. */
 export function PremiumActive(): ReactNode {

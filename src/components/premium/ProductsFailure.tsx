@@ -7,9 +7,9 @@ import { selectPremiumStatus } from '@/store/entitlement/entitlementSlice';
 import { refreshEntitlement } from '@/store/entitlement/entitlementThunks';
 import type { BillingFailure } from '@/store/entitlement/purchaseThunks';
 
+import { BILLING_MESSAGES } from './billingMessages';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { BILLING_MESSAGES } from './billingMessages';
 
 const STALE_MESSAGE = `Your subscription has not been checked for ${MAX_OFFLINE_DAYS} days. Connect to the internet to unlock Premium again.`;
 

@@ -12,11 +12,11 @@ import {
 } from '@/store/entitlement/purchaseThunks';
 import { sizes } from '@/theme';
 
+import { BILLING_MESSAGES } from './billingMessages';
+import { ProductPicker } from './ProductPicker';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { BILLING_MESSAGES } from './billingMessages';
-import { ProductPicker } from './ProductPicker';
 
 type RequestKind = 'purchase' | 'restore';
 

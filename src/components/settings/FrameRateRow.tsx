@@ -17,7 +17,7 @@ export function FrameRateRow(): ReactNode {
     dialogs.showMenu({
       title: 'Default frame rate',
       message:
-        'A higher rate gives finer times, but needs more light and storage. A camera without this rate uses the nearest one it has.',
+        'A higher rate gives finer times, but needs more light and storage. A camera without this rate uses its next lower one.',
       items: FRAME_RATES.map((frameRate) => ({
         label: `${frameRate} fps`,
         description: `One frame is ${(1000 / frameRate).toFixed(1)} ms`,

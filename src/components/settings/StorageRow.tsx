@@ -4,12 +4,12 @@ import { type ReactNode, useState } from 'react';
 import { formatBytes } from '@/domain/format/formatQuantity';
 import { useGetStorageUsageQuery } from '@/store/storage/storageApi';
 
+import { StorageBreakdown } from './StorageBreakdown';
 import { BottomSheet } from '../ui/BottomSheet';
 import { ListRow } from '../ui/ListRow';
 import { LoadingState } from '../ui/LoadingState';
 import { Notice } from '../ui/Notice';
 import { Overlay } from '../ui/Overlay';
-import { StorageBreakdown } from './StorageBreakdown';
 
 export function StorageRow(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);

@@ -8,12 +8,12 @@ import type { TrendPoint } from '@/domain/trends/types';
 import { useTodayStartMs } from '@/hooks/useTodayStartMs';
 import { colors, sizes, spacing } from '@/theme';
 
+import { getAthleteLabel, listPointDetails } from './trendLabels';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { SectionLabel } from '../ui/SectionLabel';
 import { Touchable } from '../ui/Touchable';
-import { getAthleteLabel, listPointDetails } from './trendLabels';
 
 const INITIAL_ROW_COUNT = 10;
 const PAGE_ROW_COUNT = 40;

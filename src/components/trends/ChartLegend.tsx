@@ -7,9 +7,9 @@ import type { TimeSource } from '@/domain/trends/types';
 import { colors, radii, spacing } from '@/theme';
 import { seriesColors } from '@/theme/seriesColors';
 
-import { AppText } from '../ui/AppText';
 import { ChartMarkers, getMarkerShape } from './ChartMarkers';
 import { getAthleteLabel, SOURCE_LABELS } from './trendLabels';
+import { AppText } from '../ui/AppText';
 
 const SYMBOL_SIZE = 12;
 const SYMBOL_POSITIONS = [{ x: SYMBOL_SIZE / 2, y: SYMBOL_SIZE / 2 }];

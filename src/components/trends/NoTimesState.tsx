@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useEditSheetMutation } from '@/store/sheets/sheetEditsApi';
 import type { Trend } from '@/store/trends/trendQueries';
 
+import type { ChoiceList } from './ChoiceSheet';
 import { Button } from '../ui/Button';
 import { StateMessage } from '../ui/StateMessage';
-import type { ChoiceList } from './ChoiceSheet';
 
 type NoTimesStateProps = {
   sheetId: string;

@@ -6,17 +6,17 @@ import { useDialogs } from '@/hooks/useDialogs';
 import { useTodayStartMs } from '@/hooks/useTodayStartMs';
 import type { ColumnOverrides, Trend } from '@/store/trends/trendQueries';
 
-import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
-import { Overlay } from '../ui/Overlay';
-import { ScreenHeader } from '../ui/ScreenHeader';
-import { StateMessage } from '../ui/StateMessage';
 import { type ChoiceList, ChoiceSheet, getSelectionLabel } from './ChoiceSheet';
 import { createColumnChoices } from './columnChoices';
 import { createFilterChoices } from './filterChoices';
 import { NoTimesState } from './NoTimesState';
 import { TrendFilters } from './TrendFilters';
 import { TrendResults } from './TrendResults';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Overlay } from '../ui/Overlay';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { StateMessage } from '../ui/StateMessage';
 
 type SheetTrendsProps = {
   sheetId: string;

@@ -11,11 +11,11 @@ import { useTodayStartMs } from '@/hooks/useTodayStartMs';
 import { spacing } from '@/theme';
 import { seriesColors } from '@/theme/seriesColors';
 
-import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
 import { ChartLegend } from './ChartLegend';
 import { TrendChart } from './TrendChart';
 import { getAthleteLabel, listPointDetails } from './trendLabels';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
 
 /** Says what the chart leaves out or shows instead of dates, or else how to use it. */
 function describeChart(model: ChartModel, points: readonly TrendPoint[]): string {

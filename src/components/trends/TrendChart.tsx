@@ -6,10 +6,10 @@ import { type ChartModel, createChartLayout } from '@/domain/trends/chartModel';
 import type { TimeSource, TrendPoint } from '@/domain/trends/types';
 import { colors, spacing } from '@/theme';
 
-import { AppText } from '../ui/AppText';
 import { ChartMarkers, getMarkerShape } from './ChartMarkers';
 import { ChartSeries } from './ChartSeries';
 import { type ChartInteraction, ChartTouchArea } from './ChartTouchArea';
+import { AppText } from '../ui/AppText';
 
 const PLOT_HEIGHT = 172;
 /** The space around the outermost ticks, which keeps their markers and labels inside the plot. */

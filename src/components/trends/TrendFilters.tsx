@@ -4,10 +4,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { TrendView } from '@/domain/trends/trendView';
 import { sizes, spacing } from '@/theme';
 
-import { Chip } from '../ui/Chip';
-import type { IconName } from '../ui/Icon';
 import { type ChoiceList, getSelectionLabel } from './ChoiceSheet';
 import type { FilterChoices } from './filterChoices';
+import { Chip } from '../ui/Chip';
+import type { IconName } from '../ui/Icon';
 
 /** With more athletes than this, one chip opens a searchable list of them. */
 const MAX_ATHLETE_CHIP_COUNT = 8;

@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 
+import type { Interval } from './scale';
 import { formatInteger } from '../format/formatQuantity';
 import { formatSeconds, formatTime } from '../format/formatTime';
-import type { Interval } from './scale';
 
 export type Tick = { value: number; label: string };
 

@@ -1,8 +1,8 @@
 import { getNameKey } from '../names';
-import type { CellContent, Column, RowCells } from '../sheets/types';
-import { readIsoDate } from '../sheets/values/parseDate';
 import { findTimeSource } from './trendPoints';
 import type { FieldColumns } from './types';
+import type { CellContent, Column, RowCells } from '../sheets/types';
+import { readIsoDate } from '../sheets/values/parseDate';
 
 export type DetectedColumns = {
   /** Every column that can be charted. The result columns come first. */

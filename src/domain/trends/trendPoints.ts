@@ -1,7 +1,7 @@
 import { getNameKey, normalizeName } from '../names';
+import type { TimeSource, TrendPoint, TrendRow } from './types';
 import { readIsoDate } from '../sheets/values/parseDate';
 import { readTimeMs } from '../sheets/values/parseTime';
-import type { TimeSource, TrendPoint, TrendRow } from './types';
 
 export function findTimeSource(text: string): TimeSource | null {
   const key = getNameKey(text);

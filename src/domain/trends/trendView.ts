@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 
-import { formatIsoDate } from '../format/formatDate';
 import { rankAthletes, type RankedPoint, rankPoints } from './statistics';
 import { TIME_SOURCES, type TimeSource, type TrendPoint } from './types';
+import { formatIsoDate } from '../format/formatDate';
 
 /** Null selects everything, except for `event`, where it selects the most recently timed one. */
 export type TrendFilter = {
