@@ -88,7 +88,10 @@ export type TestServices = ReturnType<typeof createTestServices>;
 
 /** Simulates killing the app: pending timers and listeners are dropped, and stored data stays. */
 export function relaunchServices(services: TestServices): TestServices {
+  // clearAllTimers also resets the fake system time.
+  const systemTimeMs = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(systemTimeMs);
   services.network.removeAllListeners();
   return { ...services, ...createProcessServices(services.faults) };
 }
