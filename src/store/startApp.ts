@@ -29,6 +29,8 @@ function createAppStore(context: StoreContext): AppStore {
       })
         .prepend(createListenerMiddleware({ extra: context }).middleware)
         .concat(databaseApi.middleware, reportFailedMutations),
+    // The default waits for an animation frame, which delays every query result by one frame.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 }
 
