@@ -1,4 +1,4 @@
-import { soloSessions } from '@/database/schema/soloSessions';
+import { insertSoloSession } from '@/database/soloSessionRepository';
 import type { AppThunk } from '@/store/types';
 
 /** Adds a completed session of two clips and resolves to its ID. */
@@ -6,7 +6,7 @@ export function addSampleSoloSession(createdAt: number): AppThunk<Promise<string
   return async (_dispatch, _getState, { services: { crypto }, database }) => {
     const soloSessionId = crypto.createUuid();
     await database.write((session) =>
-      session.insert(soloSessions).values({
+      insertSoloSession(session, {
         id: soloSessionId,
         createdAt,
         clipCount: 2,
@@ -14,6 +14,8 @@ export function addSampleSoloSession(createdAt: number): AppThunk<Promise<string
         restSec: 120,
         state: 'done',
         completedClips: 2,
+        cancelReason: null,
+        pendingVideoId: null,
       }),
     );
     return soloSessionId;

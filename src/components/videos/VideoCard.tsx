@@ -6,7 +6,7 @@ import { formatCount } from '@/domain/format/formatQuantity';
 import { formatTime } from '@/domain/format/formatTime';
 import { getFilmedFps } from '@/domain/video/frameRate';
 import type { VideoSummary } from '@/domain/video/types';
-import { colors, sizes, spacing } from '@/theme';
+import { colors, sizes, spacing, textVariants } from '@/theme';
 
 import { VideoThumbnail } from './VideoThumbnail';
 import { BackupBadge } from '../backup/BackupBadge';
@@ -109,7 +109,9 @@ const styles = StyleSheet.create({
   resultRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    minHeight: textVariants.timeLarge.lineHeight,
+    alignContent: 'center',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.xs,
     marginTop: spacing.xs,
@@ -124,5 +126,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     pointerEvents: 'box-none',
   },
-  menuButton: { position: 'absolute', right: 0, bottom: spacing.xs },
+  menuButton: { position: 'absolute', right: 0, bottom: CARD_PADDING },
 });

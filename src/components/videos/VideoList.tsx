@@ -1,27 +1,19 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, type Ref, useMemo } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import {
-  formatDayHeading,
-  groupVideosByDay,
-  type VideoListItem,
-} from '@/domain/video/groupVideosByDay';
+import { formatDayHeading, groupVideosByDay } from '@/domain/video/groupVideosByDay';
 import type { VideoSummary } from '@/domain/video/types';
 import { useTodayStartMs } from '@/hooks/useTodayStartMs';
 import { sizes } from '@/theme';
 
 import { SectionLabel } from '../ui/SectionLabel';
 
-type Item = VideoListItem<VideoSummary>;
-export type VideoListRef = FlashListRef<Item>;
-
 type VideoListProps = {
   /** Ordered newest first. */
   videos: readonly VideoSummary[];
   renderVideo(video: VideoSummary): ReactNode;
   bottomInset: number;
-  ref?: Ref<VideoListRef>;
 };
 
 function DayGroupedList({
@@ -29,12 +21,10 @@ function DayGroupedList({
   renderVideo,
   bottomInset,
   todayStartMs,
-  ref,
 }: VideoListProps & { todayStartMs: number }): ReactNode {
   const items = useMemo(() => groupVideosByDay(videos), [videos]);
   return (
     <FlashList
-      ref={ref}
       testID="video-list"
       data={items}
       keyExtractor={(item) => item.key}
@@ -50,7 +40,7 @@ function DayGroupedList({
       }
       // Anchoring would leave a new video above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
-      onScrollBeginDrag={() => Keyboard.dismiss()}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: sizes.screenMargin, paddingBottom: bottomInset }}
     />

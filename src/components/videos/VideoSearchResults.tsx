@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { searchVideos } from '@/domain/video/searchVideos';
@@ -9,7 +9,7 @@ import { useVideoActions } from '@/hooks/useVideoActions';
 import { sizes } from '@/theme';
 
 import { VideoCard } from './VideoCard';
-import { VideoList, type VideoListRef } from './VideoList';
+import { VideoList } from './VideoList';
 import { StateMessage } from '../ui/StateMessage';
 
 type VideoSearchResultsProps = {
@@ -26,13 +26,8 @@ function openVideo(video: VideoSummary): void {
 export function VideoSearchResults({ videos, query }: VideoSearchResultsProps): ReactNode {
   const { contentInset } = useTabBarLayout();
   const { showVideoMenu } = useVideoActions();
-  const listRef = useRef<VideoListRef>(null);
   const deferredQuery = useDeferredValue(query);
   const matches = useMemo(() => searchVideos(videos, deferredQuery), [videos, deferredQuery]);
-
-  useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
-  }, [deferredQuery]);
 
   if (matches.length === 0) {
     return (
@@ -46,7 +41,8 @@ export function VideoSearchResults({ videos, query }: VideoSearchResultsProps): 
   }
   return (
     <VideoList
-      ref={listRef}
+      // A different set of matches remounts the list, so that it starts at the top.
+      key={deferredQuery === '' ? 'all' : matches.length}
       videos={matches}
       bottomInset={contentInset + sizes.floatingButton}
       renderVideo={(video) => (
