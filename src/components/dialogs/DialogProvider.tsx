@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import {
   type ChoiceOptions,
@@ -60,9 +60,13 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
 
   return (
     <DialogsContext value={dialogs}>
-      {children}
+      <View aria-hidden={menu !== null} collapsable={false} style={styles.content}>
+        {children}
+      </View>
       {menu && <MenuSheet key={menu.title} {...menu} onClose={() => setMenu(null)} />}
       {dialogQueue[0]}
     </DialogsContext>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });
