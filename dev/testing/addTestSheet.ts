@@ -55,3 +55,11 @@ export function readTestSheet({ database }: TestApp, sheetId: string): Promise<s
 export function editTestSheet({ store }: TestApp, sheetId: string, edit: SheetEdit) {
   return store.dispatch(sheetEditsApi.endpoints.editSheet.initiate({ sheetId, edit })).unwrap();
 }
+
+export function undoTestEdit({ store }: TestApp, sheetId: string) {
+  return store.dispatch(sheetEditsApi.endpoints.undoSheetEdit.initiate(sheetId));
+}
+
+export function redoTestEdit({ store }: TestApp, sheetId: string) {
+  return store.dispatch(sheetEditsApi.endpoints.redoSheetEdit.initiate(sheetId));
+}

@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm';
 
 import { MAX_CELL_TEXT_LENGTH, MAX_MATCH_COUNT } from '@/domain/sheets/limits';
-import type { CellAddress } from '@/domain/sheets/types';
+import { type CellAddress, COLUMN_TYPES } from '@/domain/sheets/types';
+import { parseCellValue } from '@/domain/sheets/values/parseCellValue';
 
 import type { Session } from '../Database';
 import { selectJson } from './jsonQueries';
@@ -19,7 +20,18 @@ function createGlobPattern(text: string): string {
   return `*${characterPatterns.join('')}*`;
 }
 
-/** Finds the cells whose value or comment contains `query`, ignoring case, in display order. */
+/** Returns what `text` would be stored as under each type that accepts it. */
+function listCanonicalValues(text: string): string[] {
+  return COLUMN_TYPES.flatMap((type) => {
+    const result = parseCellValue(text, type);
+    return result.isValid && result.value !== '' ? [result.value] : [];
+  });
+}
+
+/**
+ * Finds, in display order, the cells whose value or comment contains `query` in any case, and
+ * those that hold the time or date that `query` denotes.
+ */
 export async function searchCells(
   session: Session,
   sheetId: string,
@@ -36,7 +48,8 @@ export async function searchCells(
           SELECT row, col FROM sheet_rows
           CROSS JOIN cells ON cells.sheet_id = ${sheetId} AND row = sheet_rows.key
           CROSS JOIN sheet_columns ON sheet_columns.sheet_id = ${sheetId} AND sheet_columns.key = col
-          WHERE sheet_rows.sheet_id = ${sheetId} AND (value GLOB ${pattern} OR comment GLOB ${pattern})
+          WHERE sheet_rows.sheet_id = ${sheetId} AND (
+            value GLOB ${pattern} OR comment GLOB ${pattern} OR value IN ${listCanonicalValues(text)})
           ORDER BY sheet_rows."index", sheet_columns."index"
           LIMIT ${MAX_MATCH_COUNT + 1})`,
   );
