@@ -126,5 +126,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     pointerEvents: 'box-none',
   },
-  menuButton: { position: 'absolute', right: 0, bottom: CARD_PADDING },
+  menuButton: { position: 'absolute', right: 0, bottom: spacing.sm },
 });
