@@ -1,3 +1,4 @@
+import { COLUMN_TYPE_ICONS } from '@/components/sheetGrid/columnTypes';
 import { getNameKey } from '@/domain/names';
 import type { ColumnTarget } from '@/domain/results/types';
 import type { Column } from '@/domain/sheets/types';
@@ -49,7 +50,7 @@ export function useColumnTargetMenu(): (menu: ColumnTargetMenu) => void {
       items.push({ label: 'Find a column', icon: 'search', onPress: () => showColumnSearch(menu) });
     }
     for (const column of columns.slice(0, MAX_LISTED_COLUMN_COUNT)) {
-      items.push(createItem(column.key, column.title, 'grid-outline'));
+      items.push(createItem(column.key, column.title, COLUMN_TYPE_ICONS[column.type]));
     }
     showMenu({ title, items });
   }

@@ -35,7 +35,7 @@ export function useStaleSheetGuard(videoId: string): void {
       message: `The results have changed since you saved them to ${describeSheets(staleSheets)}.`,
       choices: [
         { label: 'Update and leave', value: 'update' },
-        { label: 'Leave without updating', value: 'leave' },
+        { label: 'Leave without updating', value: 'leave', isDestructive: true },
       ],
     });
     if (choice === 'leave') leaveScreen();

@@ -75,7 +75,7 @@ export function SheetPicker({
           label="Event name"
           isLabelHidden
           icon="flag-outline"
-          placeholder="Event (optional), such as 100 m"
+          placeholder="Event, such as 100 m"
           autoCapitalize="none"
           autoCorrect={false}
           selectTextOnFocus

@@ -23,12 +23,12 @@ function renderLap({ item: lap }: { item: Lap }): ReactElement {
       testID={`lap-${lap.lapNumber}`}
       style={[styles.row, lap.lapNumber > 1 && styles.divider]}
     >
-      <AppText variant="label" color="onSurfaceMuted" style={styles.lapNumber}>
+      <View style={styles.labels}><AppText variant="label" color="onSurfaceMuted" style={styles.lapNumber}>
         Lap {lap.lapNumber}
       </AppText>
-      <AppText variant="caption" color={extreme?.color} numberOfLines={1} style={styles.extreme}>
+      <AppText variant="caption" color={extreme?.color}>
         {extreme?.label}
-      </AppText>
+      </AppText></View>
       <AppText variant="time" color={extreme?.color}>
         {formatTime(lap.durationMs)}
       </AppText>
@@ -58,6 +58,13 @@ export function LapList({ header }: { header: ReactElement }): ReactNode {
       renderItem={renderLap}
       keyExtractor={(lap) => String(lap.lapNumber)}
       ListHeaderComponent={header}
+      ListEmptyComponent={
+        lapsMs ? null : (
+          <AppText variant="label" color="onSurfaceMuted" style={styles.hint}>
+            The time is taken the moment you touch a button. Stop saves the run to your sheet.
+          </AppText>
+        )
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -74,7 +81,8 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.sm,
   },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  labels: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   lapNumber: { minWidth: 44 },
-  extreme: { flex: 1 },
-  elapsed: { minWidth: 80, textAlign: 'right' },
+  hint: { padding: spacing.xl, textAlign: 'center' },
+  elapsed: { minWidth: '27%', textAlign: 'right' },
 });

@@ -12,7 +12,7 @@ import { ProgressRing } from '../ui/ProgressRing';
 /** Below this size, as with the keyboard open on a small phone, only the time is drawn. */
 const MIN_RING_SIZE = 150;
 /** The font size, as a fraction of the ring's size, at which one character would fill the ring. */
-const FONT_SIZE_RATIO = 2.1;
+const FONT_SIZE_RATIO = 2.05;
 
 export function StopwatchDial({ size }: { size: number }): ReactNode {
   const lapsMs = useAppSelector((state) => state.stopwatch.run?.lapsMs);
@@ -35,7 +35,7 @@ export function StopwatchDial({ size }: { size: number }): ReactNode {
   const fontSize = Math.round((size * FONT_SIZE_RATIO) / timeText.length);
   const idleStatus = lapsMs ? 'Stopped' : 'Ready';
   return (
-    <View style={styles.dial}>
+    <View testID="stopwatch-dial" style={styles.dial}>
       <ProgressRing size={size} progress={calculateLapProgress(currentLapMs, lapsMs?.at(-1))}>
         <AppText variant="overline" color="onSurfaceMuted">
           {checkpoint ? `Lap ${lapCount + 1}` : idleStatus}

@@ -27,7 +27,7 @@ export function UnsavedRunsCard({ runs, errorMessage }: UnsavedRunsCardProps): R
       <View role="alert" accessible>
         <View style={styles.row}>
           <Icon name="alert-circle" color="error" />
-          <AppText variant="bodyStrong" style={styles.title}>
+          <AppText variant="bodyStrong" style={styles.shrink}>
             {subject} kept, but not saved
           </AppText>
         </View>
@@ -37,7 +37,7 @@ export function UnsavedRunsCard({ runs, errorMessage }: UnsavedRunsCardProps): R
       </View>
       <View style={styles.row}>
         <Chip label="Try again" disabled={isRetrying} onPress={() => retrySave()} />
-        <Chip label="Use another sheet" style={styles.title} onPress={showTargetMenu} />
+        <Chip label="Use another sheet" style={styles.shrink} onPress={showTargetMenu} />
       </View>
     </Card>
   );
@@ -45,6 +45,7 @@ export function UnsavedRunsCard({ runs, errorMessage }: UnsavedRunsCardProps): R
 
 const styles = StyleSheet.create({
   card: {
+    gap: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
@@ -53,5 +54,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.errorTint,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flexShrink: 1 },
+  shrink: { flexShrink: 1 },
 });
