@@ -23,12 +23,14 @@ function renderLap({ item: lap }: { item: Lap }): ReactElement {
       testID={`lap-${lap.lapNumber}`}
       style={[styles.row, lap.lapNumber > 1 && styles.divider]}
     >
-      <View style={styles.labels}><AppText variant="label" color="onSurfaceMuted" style={styles.lapNumber}>
-        Lap {lap.lapNumber}
-      </AppText>
-      <AppText variant="caption" color={extreme?.color}>
-        {extreme?.label}
-      </AppText></View>
+      <View style={styles.labels}>
+        <AppText variant="label" color="onSurfaceMuted" style={styles.lapNumber}>
+          Lap {lap.lapNumber}
+        </AppText>
+        <AppText variant="caption" color={extreme?.color}>
+          {extreme?.label}
+        </AppText>
+      </View>
       <AppText variant="time" color={extreme?.color}>
         {formatTime(lap.durationMs)}
       </AppText>
@@ -81,7 +83,13 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.sm,
   },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.divider },
-  labels: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   lapNumber: { minWidth: 44 },
   hint: { padding: spacing.xl, textAlign: 'center' },
   elapsed: { minWidth: '27%', textAlign: 'right' },
