@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PremiumFeature } from '@/domain/entitlement/access';
+import { SOLO_FIELD_RANGES } from '@/domain/solo/soloFields';
 import { colors, spacing } from '@/theme';
 
 import { AppText } from '../ui/AppText';
@@ -20,7 +21,7 @@ const FEATURES: { id: PremiumFeature; icon: IconName; title: string; description
     id: 'solo',
     icon: 'person',
     title: 'Longer solo sessions',
-    description: 'Up to 50 clips in a row',
+    description: `Up to ${SOLO_FIELD_RANGES.clipCount.max} clips in a row`,
   },
   {
     id: 'backup',

@@ -1,0 +1,162 @@
+import type { Entitlement } from '@/domain/entitlement/entitlement';
+import { MONTHLY_PRODUCT_ID } from '@dev/fakes/FakeBilling';
+import { activatePremium } from '@dev/testing/activatePremium';
+import { createTestServices, relaunchServices } from '@dev/testing/createTestServices';
+import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
+
+import { resetAppState } from '../rootReducer';
+import { selectPremiumStatus } from './entitlementSlice';
+import { refreshEntitlement } from './entitlementThunks';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+function getStatus({ store }: TestApp) {
+  return selectPremiumStatus(store.getState());
+}
+
+async function startSubscriberApp() {
+  const app = await startTestApp();
+  await activatePremium(app);
+  return app;
+}
+
+async function startOfflineSubscriberApp() {
+  const app = await startSubscriberApp();
+  app.services.faults.setActive('offline');
+  return app;
+}
+
+/** Kills the app, moves the wall clock by `wallDeltaMs` and launches the app again. */
+async function relaunchApp(app: TestApp, wallDeltaMs: number) {
+  await jest.advanceTimersByTimeAsync(0);
+  const services = relaunchServices(app.services);
+  services.clock.shiftWallTime(wallDeltaMs);
+  return startTestApp(services);
+}
+
+/** Returns to the foreground after the phone slept for `sleepMs`. */
+async function resumeApp({ services }: TestApp, sleepMs: number) {
+  services.appLifecycle.setInForeground(false);
+  services.clock.shiftWallTime(sleepMs);
+  services.appLifecycle.setInForeground(true);
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+describe('offline', () => {
+  it.each([
+    { elapsedMs: 7 * DAY_MS - 1, expected: 'active' },
+    { elapsedMs: 7 * DAY_MS, expected: 'stale' },
+  ])('is $expected at a launch $elapsedMs ms after the last check', async ({ elapsedMs, expected }) => {
+    const app = await relaunchApp(await startOfflineSubscriberApp(), elapsedMs);
+
+    expect(getStatus(app)).toBe(expected);
+  });
+
+  it('becomes stale after exactly 7 days while the app stays open', async () => {
+    const app = await startOfflineSubscriberApp();
+
+    await jest.advanceTimersByTimeAsync(7 * DAY_MS - 1);
+    expect(getStatus(app)).toBe('active');
+    await jest.advanceTimersByTimeAsync(1);
+    expect(getStatus(app)).toBe('stale');
+  });
+
+  it('counts the time that the phone slept', async () => {
+    const app = await startOfflineSubscriberApp();
+
+    await resumeApp(app, 7 * DAY_MS);
+
+    expect(getStatus(app)).toBe('stale');
+  });
+
+  it('is not extended by setting the clock back while the app is open', async () => {
+    const app = await startOfflineSubscriberApp();
+    await jest.advanceTimersByTimeAsync(6 * DAY_MS);
+
+    app.services.clock.shiftWallTime(-30 * DAY_MS);
+    await jest.advanceTimersByTimeAsync(DAY_MS);
+
+    expect(getStatus(app)).toBe('stale');
+  });
+
+  it('is not extended by setting the clock back between launches', async () => {
+    const appOnDaySix = await relaunchApp(await startOfflineSubscriberApp(), 6 * DAY_MS);
+
+    const appWithEarlierClock = await relaunchApp(appOnDaySix, -30 * DAY_MS);
+    const appOnDaySeven = await relaunchApp(appWithEarlierClock, DAY_MS);
+
+    expect(getStatus(appOnDaySeven)).toBe('stale');
+  });
+
+  it('stays stale after the clock is set back', async () => {
+    const staleApp = await relaunchApp(await startOfflineSubscriberApp(), 8 * DAY_MS);
+
+    expect(getStatus(await relaunchApp(staleApp, -8 * DAY_MS))).toBe('stale');
+  });
+
+  it('becomes active again on reconnecting', async () => {
+    const app = await relaunchApp(await startOfflineSubscriberApp(), 8 * DAY_MS);
+
+    app.services.faults.setActive('offline', false);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getStatus(app)).toBe('active');
+  });
+});
+
+describe('online', () => {
+  it('finds a purchase from another phone on returning to the foreground', async () => {
+    const app = await startTestApp();
+    await app.services.billing.purchase(MONTHLY_PRODUCT_ID);
+
+    await resumeApp(app, 0);
+
+    expect(getStatus(app)).toBe('active');
+  });
+
+  it('expires when the store reports that the subscription ended', async () => {
+    const app = await startSubscriberApp();
+
+    await resumeApp(app, 366 * DAY_MS);
+
+    expect(getStatus(app)).toBe('expired');
+  });
+
+  it('launches with the cached entitlement while the store does not answer', async () => {
+    const app = await startSubscriberApp();
+    jest.spyOn(app.services.billing, 'getEntitlement').mockReturnValue(new Promise(() => {}));
+
+    expect(getStatus(await relaunchApp(app, 0))).toBe('active');
+  });
+
+  it('ignores an answer that was requested before a purchase', async () => {
+    const services = createTestServices();
+    const answer = Promise.withResolvers<Entitlement>();
+    jest.spyOn(services.billing, 'getEntitlement').mockReturnValue(answer.promise);
+    const app = await startTestApp(services);
+    await activatePremium(app);
+
+    answer.resolve({ premium: false, expiresAt: null });
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getStatus(app)).toBe('active');
+  });
+
+  it('grants a purchase although the cache cannot be written', async () => {
+    const app = await startTestApp();
+    app.services.faults.setActive('databaseFailure');
+
+    await activatePremium(app);
+
+    expect(getStatus(app)).toBe('active');
+  });
+
+  it('recovers the subscription after the app state is reset', async () => {
+    const app = await startSubscriberApp();
+    app.store.dispatch(resetAppState());
+
+    await app.store.dispatch(refreshEntitlement());
+
+    expect(getStatus(app)).toBe('active');
+  });
+});
