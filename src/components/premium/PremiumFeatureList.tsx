@@ -15,7 +15,7 @@ const FEATURES: { id: PremiumFeature; icon: IconName; title: string; description
     id: 'compare',
     icon: 'git-compare',
     title: 'Compare',
-    description: 'Two attempts side by side, from the start',
+    description: 'Two attempts side by side, in sync',
   },
   {
     id: 'solo',

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { formatCount } from '@/domain/format/formatQuantity';
 import type { TimeSource } from '@/domain/trends/types';
 import { colors, radii, spacing } from '@/theme';
 import { seriesColors } from '@/theme/seriesColors';
@@ -27,16 +26,16 @@ function LegendItem({ label, children }: { label: string; children: ReactNode })
 
 type ChartLegendProps = {
   coloredAthletes: readonly string[];
-  greyAthleteCount: number;
+  hasOtherAthletes: boolean;
   sources: readonly TimeSource[];
 };
 
 export function ChartLegend({
   coloredAthletes,
-  greyAthleteCount,
+  hasOtherAthletes,
   sources,
 }: ChartLegendProps): ReactNode {
-  const hasAthleteItems = coloredAthletes.length > 1;
+  const hasAthleteItems = coloredAthletes.length > 1 || hasOtherAthletes;
   const hasSourceItems = sources.some((source) => getMarkerShape(source, sources) !== 'dot');
   if (!hasAthleteItems && !hasSourceItems) return null;
 
@@ -48,8 +47,8 @@ export function ChartLegend({
             <View style={[styles.swatch, { backgroundColor: seriesColors[index] }]} />
           </LegendItem>
         ))}
-      {greyAthleteCount > 0 && (
-        <LegendItem label={formatCount(greyAthleteCount, 'other')}>
+      {hasOtherAthletes && (
+        <LegendItem label="Others">
           <View style={styles.swatch} />
         </LegendItem>
       )}

@@ -28,10 +28,11 @@ type ChartMarkersProps = {
   shape: MarkerShape;
   radius: number;
   color: string;
+  opacity?: number;
 };
 
 /** Draws any number of markers as one path, with one marker per distinct whole position. */
-export function ChartMarkers({ positions, shape, radius, color }: ChartMarkersProps): ReactNode {
+export function ChartMarkers({ positions, shape, radius, color, opacity }: ChartMarkersProps): ReactNode {
   if (positions.length === 0) return null;
   const outline = createOutline(shape, radius);
   const moves = new Set(positions.map(({ x, y }) => `M${Math.round(x)} ${Math.round(y)}`));
@@ -41,6 +42,7 @@ export function ChartMarkers({ positions, shape, radius, color }: ChartMarkersPr
       fill={shape === 'ring' ? colors.surfaceRaised : color}
       stroke={shape === 'ring' ? color : 'none'}
       strokeWidth={radius / 2}
+      opacity={opacity}
     />
   );
 }

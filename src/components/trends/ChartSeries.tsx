@@ -8,19 +8,23 @@ import { seriesColors } from '@/theme/seriesColors';
 
 import { ChartMarkers, getMarkerShape } from './ChartMarkers';
 
-function getMarkerRadius(pointCount: number): number {
-  if (pointCount <= 60) return 4;
-  return pointCount <= 300 ? 3 : 2;
+type Density = { markerRadius: number; markerOpacity: number; lineBucketWidth: number };
+
+/** As a chart fills, its markers recede and its lines follow the best times of longer intervals. */
+function getDensity(pointCount: number): Density {
+  if (pointCount <= 60) return { markerRadius: 4, markerOpacity: 1, lineBucketWidth: 1 };
+  if (pointCount <= 150) return { markerRadius: 3, markerOpacity: 0.8, lineBucketWidth: 8 };
+  if (pointCount <= 1000) return { markerRadius: 2, markerOpacity: 0.45, lineBucketWidth: 20 };
+  return { markerRadius: 1.5, markerOpacity: 0.22, lineBucketWidth: 20 };
 }
 
 function createLinePath(vertices: readonly PlottedPoint[]): string {
   return `M${vertices.map(({ x, y }) => `${Math.round(x)} ${Math.round(y)}`).join('L')}`;
 }
 
-function AreaFill({
-  points,
-  baselineY,
-}: Pick<ChartSeriesProps, 'points' | 'baselineY'>): ReactNode {
+type AreaFillProps = { vertices: readonly PlottedPoint[]; baselineY: number };
+
+function AreaFill({ vertices, baselineY }: AreaFillProps): ReactNode {
   const gradientId = useId();
   return (
     <>
@@ -31,7 +35,7 @@ function AreaFill({
         </LinearGradient>
       </Defs>
       <Path
-        d={`${createLinePath(getLinePoints(points))}V${baselineY}H${points[0].x}z`}
+        d={`${createLinePath(vertices)}V${baselineY}H${Math.round(vertices[0].x)}z`}
         fill={`url(#${gradientId})`}
       />
     </>
@@ -53,7 +57,9 @@ export const ChartSeries = memo(function ChartSeries({
   sources,
   baselineY,
 }: ChartSeriesProps): ReactNode {
-  const radius = getMarkerRadius(points.length);
+  const { markerRadius, markerOpacity, lineBucketWidth } = getDensity(points.length);
+  const otherPoints = points.filter(({ point }) => !coloredAthletes.includes(point.athlete));
+  const isSingleSeries = coloredAthletes.length === 1 && otherPoints.length === 0;
 
   function renderMarkers(seriesPoints: readonly PlottedPoint[], color: string): ReactNode {
     return sources.map((source) => (
@@ -61,34 +67,37 @@ export const ChartSeries = memo(function ChartSeries({
         key={source}
         positions={seriesPoints.filter(({ point }) => point.source === source)}
         shape={getMarkerShape(source, sources)}
-        radius={radius}
+        radius={markerRadius}
         color={color}
+        opacity={markerOpacity}
       />
     ));
   }
 
   function renderAthlete(athlete: string, index: number): ReactNode {
     const athletePoints = points.filter(({ point }) => point.athlete === athlete);
-    if (athletePoints.length === 0) return null;
+    const vertices = getLinePoints(athletePoints, lineBucketWidth);
+    const hasLine = vertices.length > 1;
     return (
       <G key={athlete}>
-        <Path
-          d={createLinePath(getLinePoints(athletePoints))}
-          fill="none"
-          stroke={seriesColors[index]}
-          strokeWidth={radius * 0.6}
-          strokeLinejoin="round"
-        />
+        {hasLine && isSingleSeries && <AreaFill vertices={vertices} baselineY={baselineY} />}
+        {hasLine && (
+          <Path
+            d={createLinePath(vertices)}
+            fill="none"
+            stroke={seriesColors[index]}
+            strokeWidth={2.25}
+            strokeLinejoin="round"
+          />
+        )}
         {renderMarkers(athletePoints, seriesColors[index])}
       </G>
     );
   }
 
-  const greyPoints = points.filter(({ point }) => !coloredAthletes.includes(point.athlete));
   return (
     <>
-      {coloredAthletes.length === 1 && <AreaFill points={points} baselineY={baselineY} />}
-      <G opacity={0.45}>{renderMarkers(greyPoints, colors.onSurfaceMuted)}</G>
+      {renderMarkers(otherPoints, colors.onSurfaceMuted)}
       {coloredAthletes.map(renderAthlete).reverse()}
     </>
   );

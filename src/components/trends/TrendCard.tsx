@@ -28,7 +28,14 @@ function describeChart(model: ChartModel, points: readonly TrendPoint[]): string
   const undatedCount = points.length - model.entries.length;
   return undatedCount > 0
     ? `Not on the chart: ${formatCount(undatedCount, 'time')} without a date.`
-    : 'Tap a point to open its row. Hold to read it.';
+    : 'Tap a point for its row. Hold to read it.';
+}
+
+function listColoredAthletes({ athletes, filter }: TrendView): string[] {
+  if (filter.athlete !== null) return [filter.athlete];
+  if (athletes.length === 1) return athletes;
+  // Beside named athletes, the unnamed times can be anyone's, so no line joins them.
+  return athletes.filter((athlete) => athlete !== '').slice(0, seriesColors.length);
 }
 
 function formatImprovement(improvementMs: number): string {
@@ -45,12 +52,9 @@ export function TrendCard({ view, summary, onOpen }: TrendCardProps): ReactNode 
   const nowMs = useTodayStartMs();
   const [inspectedRow, setInspectedRow] = useState<number | null>(null);
   const model = useMemo(() => createChartModel(points), [points]);
-  const coloredAthletes = useMemo(
-    () => (filter.athlete === null ? athletes.slice(0, seriesColors.length) : [filter.athlete]),
-    [athletes, filter.athlete],
-  );
+  const coloredAthletes = useMemo(() => listColoredAthletes(view), [view]);
 
-  const isOverlaid = coloredAthletes.length > 1;
+  const isOverlaid = filter.athlete === null && athletes.length > 1;
   const inspectedPoint = points.find(({ row }) => row === inspectedRow);
   const currentPoint = inspectedPoint ?? summary.best;
   const isPersonalBest = !isOverlaid && filter.periodDays === null && currentPoint.athlete !== '';
@@ -88,7 +92,7 @@ export function TrendCard({ view, summary, onOpen }: TrendCardProps): ReactNode 
       />
       <ChartLegend
         coloredAthletes={coloredAthletes}
-        greyAthleteCount={isOverlaid ? athletes.length - coloredAthletes.length : 0}
+        hasOtherAthletes={isOverlaid && athletes.length > coloredAthletes.length}
         sources={sources}
       />
       <AppText variant="caption" color="onSurfaceMuted">

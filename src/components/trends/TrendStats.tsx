@@ -32,5 +32,5 @@ export function TrendStats({ summary }: { summary: TrendSummary }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: 10 },
-  card: { flexGrow: 1, minWidth: 80, paddingHorizontal: 14, paddingVertical: 10 },
+  card: { flexGrow: 1, paddingHorizontal: spacing.md, paddingVertical: 10 },
 });

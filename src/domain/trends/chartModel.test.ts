@@ -47,7 +47,17 @@ it('draws the line through the fastest time of each date', () => {
     { date: '2027-01-08', timeMs: 12_800 },
   ]);
 
-  expect(getLinePoints(points).map(({ point }) => point.timeMs)).toEqual([12_700, 12_400]);
+  expect(getLinePoints(points, 1).map(({ point }) => point.timeMs)).toEqual([12_700, 12_400]);
+});
+
+it('draws the line through the fastest of the dates that share a bucket', () => {
+  const points = plotPoints([
+    { date: '2027-01-01', timeMs: 12_900 },
+    { date: '2027-01-02', timeMs: 12_700 },
+    { date: '2027-01-11', timeMs: 12_800 },
+  ]);
+
+  expect(getLinePoints(points, 20).map(({ point }) => point.timeMs)).toEqual([12_700, 12_800]);
 });
 
 describe('findNearestPoint', () => {

@@ -68,14 +68,17 @@ export function createChartLayout(
   };
 }
 
-/** Returns the vertices of one athlete's line: the fastest of `points` at each x. */
-export function getLinePoints(points: readonly PlottedPoint[]): PlottedPoint[] {
-  const fastestByX = new Map<number, PlottedPoint>();
+/** Returns the vertices of one athlete's line: the fastest of `points` in each bucket of x. */
+export function getLinePoints(points: readonly PlottedPoint[], bucketWidth: number): PlottedPoint[] {
+  const fastestByBucket = new Map<number, PlottedPoint>();
   for (const plotted of points) {
-    const fastest = fastestByX.get(plotted.x);
-    if (!fastest || plotted.point.timeMs < fastest.point.timeMs) fastestByX.set(plotted.x, plotted);
+    const bucketIndex = Math.floor(plotted.x / bucketWidth);
+    const fastest = fastestByBucket.get(bucketIndex);
+    if (!fastest || plotted.point.timeMs < fastest.point.timeMs) {
+      fastestByBucket.set(bucketIndex, plotted);
+    }
   }
-  return [...fastestByX.values()];
+  return [...fastestByBucket.values()];
 }
 
 /** Returns null if no point is within `maxDistance` of `position`. */

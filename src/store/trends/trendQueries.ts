@@ -87,5 +87,9 @@ export async function readSparkline(session: Session, sheetId: string): Promise<
     fields,
     latestRowCount: SPARKLINE_ROW_COUNT,
   });
-  return findSparkline(sortChronologically(createTrendPoints(rows)));
+  // In a sheet with an athlete column, the unnamed times can belong to different athletes.
+  const attributablePoints = createTrendPoints(rows).filter(
+    ({ athlete }) => athlete !== '' || fields.athlete.length === 0,
+  );
+  return findSparkline(sortChronologically(attributablePoints));
 }

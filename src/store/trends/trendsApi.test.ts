@@ -173,6 +173,20 @@ describe('getSparkline', () => {
     });
   });
 
+  it('returns null for a heat of unnamed finishers', async () => {
+    const rows = ['0:12.340', '0:12.900'].map((time) => ['', '2027-01-09', time]);
+    const sheet = await addTestSheet(app, { rows });
+
+    expect(await getSparkline(sheet.id)).toBeNull();
+  });
+
+  it('joins the times of a sheet without an athlete column', async () => {
+    const columns = [createRoleColumn('time')];
+    const sheet = await addTestSheet(app, { columns, rows: [['0:12.900'], ['0:12.340']] });
+
+    expect(await getSparkline(sheet.id)).toMatchObject({ timesMs: [12_900, 12_340] });
+  });
+
   it('returns null for a sheet without a time column', async () => {
     const sheet = await addTestSheet(app, { columns: SHEET_TEMPLATES.blank.columns });
 
