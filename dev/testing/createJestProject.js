@@ -24,6 +24,8 @@ function createJestProject(platform) {
     preset: `jest-expo/${platform}`,
     rootDir: path.resolve(__dirname, '../..'),
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/benchmarks'],
+    // renderRouter reinstalls the fake timers, which would drop the store's pending notification.
+    fakeTimers: { doNotFake: ['queueMicrotask'] },
     resolver: 'react-native-reanimated/jest/resolver',
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
