@@ -1,0 +1,91 @@
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type CompareClip, getFrameElapsedMs } from '@/domain/compare/compareClip';
+import { formatTime } from '@/domain/format/formatTime';
+import { useTransportState } from '@/hooks/useTransportState';
+import { colors, radii, spacing } from '@/theme';
+
+import { MARKER_APPEARANCES } from '../markerEditor/markerAppearances';
+import { FrameButton } from '../player/FrameButton';
+import type { FramePlayer } from '../player/FramePlayer';
+import { PlaybackBar } from '../player/PlaybackBar';
+import { useVideoZoom } from '../player/useVideoZoom';
+import { ZoomableVideo } from '../player/ZoomableVideo';
+import { ZoomButton } from '../player/ZoomButton';
+import { AppText } from '../ui/AppText';
+
+type ClipProps = { clip: CompareClip; player: FramePlayer };
+
+function ElapsedTime({ clip, player }: ClipProps): ReactNode {
+  const frameIndex = useTransportState(player, (state) => state.frameIndex);
+  return (
+    <AppText variant="time" testID="elapsed-time">
+      {formatTime(getFrameElapsedMs(clip, frameIndex))}
+    </AppText>
+  );
+}
+
+export function ComparePlayer({
+  clip,
+  player,
+  sideName,
+  hasControls,
+}: ClipProps & { sideName: string; hasControls: boolean }): ReactNode {
+  const { video, markers } = clip;
+  const videoZoom = useVideoZoom(video.width / video.height);
+  const ticks = useMemo(
+    () => markers.map(({ timeMs, kind }) => ({ timeMs, color: MARKER_APPEARANCES[kind].color })),
+    [markers],
+  );
+
+  return (
+    <View style={styles.fill} testID={`compare-player-${sideName}`}>
+      <ZoomableVideo player={player} videoZoom={videoZoom} style={styles.fill}>
+        <View style={styles.toolbar}>
+          <View style={[styles.badge, styles.title]}>
+            <AppText
+              variant="captionStrong"
+              numberOfLines={1}
+            >{`${sideName} · ${video.title}`}</AppText>
+          </View>
+          <ZoomButton videoZoom={videoZoom} />
+        </View>
+        <View style={[styles.badge, styles.time]}>
+          <ElapsedTime clip={clip} player={player} />
+        </View>
+      </ZoomableVideo>
+      {hasControls && (
+        <View style={styles.controls}>
+          <View style={styles.fill}>
+            <PlaybackBar transport={player} ticks={ticks} />
+          </View>
+          <FrameButton transport={player} direction="back" style={styles.frameButton} />
+          <FrameButton transport={player} direction="forward" style={styles.frameButton} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: 2,
+    paddingLeft: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  badge: {
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.sm,
+    backgroundColor: colors.scrim,
+    pointerEvents: 'none',
+  },
+  title: { flexShrink: 1, paddingVertical: spacing.xs },
+  time: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
+  controls: { flexDirection: 'row', gap: spacing.xs, padding: spacing.sm },
+  frameButton: { minWidth: 48, height: 44 },
+});
