@@ -32,6 +32,11 @@ async function writeFile(file: File, text: string) {
   await file.write(text);
 }
 
+async function pickVideo() {
+  const [video] = await Promise.all([picker.pickVideo(), jest.runAllTimersAsync()]);
+  return video;
+}
+
 beforeEach(async () => {
   jest.clearAllMocks();
   await writeFile(pickedFile, 'picked');
@@ -46,7 +51,7 @@ beforeEach(async () => {
 });
 
 it('requests the representation that needs no transcoding', async () => {
-  await picker.pickVideo();
+  await pickVideo();
 
   expect(launchPicker).toHaveBeenCalledWith(
     expect.objectContaining({ mediaTypes: 'videos', preferredAssetRepresentationMode: 'current' }),
@@ -56,13 +61,13 @@ it('requests the representation that needs no transcoding', async () => {
 it('returns null if the user cancels', async () => {
   launchPicker.mockResolvedValue({ canceled: true, assets: null });
 
-  expect(await picker.pickVideo()).toBeNull();
+  expect(await pickVideo()).toBeNull();
 });
 
 it('converts a native failure to a UserFacingError', async () => {
   launchPicker.mockRejectedValue(new Error('Failed to read picked video'));
 
-  await expect(picker.pickVideo()).rejects.toMatchObject({
+  await expect(pickVideo()).rejects.toMatchObject({
     userMessage: expect.stringContaining('could not open this video'),
   });
 });
@@ -79,7 +84,7 @@ describe('on Android', () => {
   });
 
   it('returns the picked file without requesting a permission', async () => {
-    expect(await picker.pickVideo()).toEqual({
+    expect(await pickVideo()).toEqual({
       uri: pickedFile.uri,
       fileName: 'IMG_1.MOV',
       playerDurationMs: 4000,
@@ -92,7 +97,7 @@ describe('on Android', () => {
   it('treats a duration of 0 as unknown', async () => {
     launchPicker.mockResolvedValue({ assets: [{ uri: pickedFile.uri, duration: 0 }] });
 
-    expect(await picker.pickVideo()).toMatchObject({ playerDurationMs: null });
+    expect(await pickVideo()).toMatchObject({ playerDurationMs: null });
   });
 });
 
@@ -101,20 +106,30 @@ describe('on iOS', () => {
     jest.replaceProperty(Platform, 'OS', 'ios');
   });
 
+  it('resolves only after the picker has closed', async () => {
+    const onResolved = jest.fn();
+    void picker.pickVideo().then(onResolved);
+
+    await jest.advanceTimersByTimeAsync(599);
+    expect(onResolved).not.toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(1);
+    expect(onResolved).toHaveBeenCalled();
+  });
+
   it('returns the date of the library asset', async () => {
-    expect(await picker.pickVideo()).toMatchObject({ filmedAt: 1_700_000_000_000 });
+    expect(await pickVideo()).toMatchObject({ filmedAt: 1_700_000_000_000 });
     expect(Asset).toHaveBeenCalledWith('ph://A/L0/001');
   });
 
   it('keeps the picked file of a normal-speed clip', async () => {
-    expect(await picker.pickVideo()).toMatchObject({ playerDurationMs: 4000, mayBeRetimed: false });
+    expect(await pickVideo()).toMatchObject({ playerDurationMs: 4000, mayBeRetimed: false });
     expect(await pickedFile.text()).toBe('picked');
   });
 
   it('replaces a slow-motion render with a copy of the original', async () => {
     libraryAsset.getMediaSubtypes.mockResolvedValue(['highFrameRate']);
 
-    const video = await picker.pickVideo();
+    const video = await pickVideo();
 
     expect(libraryAsset.getUri).toHaveBeenCalledWith({ version: 'original' });
     expect(video).toMatchObject({ uri: pickedFile.uri, playerDurationMs: null });
@@ -126,7 +141,7 @@ describe('on iOS', () => {
     libraryAsset.getMediaSubtypes.mockResolvedValue(['highFrameRate']);
     libraryAsset.getUri.mockRejectedValue(new Error('Missing AVAsset for video'));
 
-    await expect(picker.pickVideo()).rejects.toMatchObject({
+    await expect(pickVideo()).rejects.toMatchObject({
       userMessage: expect.stringContaining('can only be timed from its original'),
     });
   });
@@ -134,12 +149,12 @@ describe('on iOS', () => {
   it('sets mayBeRetimed if access is denied', async () => {
     requestPermission.mockResolvedValue({ granted: false });
 
-    expect(await picker.pickVideo()).toMatchObject({ mayBeRetimed: true });
+    expect(await pickVideo()).toMatchObject({ mayBeRetimed: true });
   });
 
   it('sets mayBeRetimed if limited access omits the asset', async () => {
     libraryAsset.getMediaSubtypes.mockRejectedValue(new Error('Asset not found'));
 
-    expect(await picker.pickVideo()).toMatchObject({ mayBeRetimed: true });
+    expect(await pickVideo()).toMatchObject({ mayBeRetimed: true });
   });
 });

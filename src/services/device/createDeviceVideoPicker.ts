@@ -13,6 +13,14 @@ import { UserFacingError } from '@/domain/errors';
 import type { PickedVideo, VideoPicker } from '../VideoPicker';
 import { deleteCacheDirectory } from './deleteCacheDirectory';
 
+const IOS_DISMISSAL_DURATION_MS = 600;
+
+/** iOS returns the result while the picker is closing, when presenting a dialog would fail. */
+async function waitForDismissal(): Promise<void> {
+  if (Platform.OS !== 'ios') return;
+  await new Promise<void>((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+}
+
 async function launchPicker(): Promise<ImagePickerAsset | null> {
   try {
     const { assets } = await launchImageLibraryAsync({
@@ -63,7 +71,7 @@ async function pickVideo(): Promise<PickedVideo | null> {
   // Android's picker needs no permission and returns the stored file.
   const isIos = Platform.OS === 'ios';
   const hasLibraryAccess = isIos && (await requestMediaLibraryPermissionsAsync()).granted;
-  const pickerAsset = await launchPicker();
+  const pickerAsset = await launchPicker().finally(waitForDismissal);
   if (!pickerAsset) return null;
 
   const video: PickedVideo = {
