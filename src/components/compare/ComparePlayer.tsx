@@ -1,8 +1,9 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type CompareClip, getFrameElapsedMs } from '@/domain/compare/compareClip';
 import { formatTime } from '@/domain/format/formatTime';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useTransportState } from '@/hooks/useTransportState';
 import { colors, radii, spacing } from '@/theme';
 
@@ -34,14 +35,24 @@ export function ComparePlayer({
 }: ClipProps & { sideName: string; hasControls: boolean }): ReactNode {
   const { video, markers } = clip;
   const videoZoom = useVideoZoom(video.width / video.height);
+  const isLandscape = useIsLandscape();
+  const [width, setWidth] = useState(0);
   const ticks = useMemo(
     () => markers.map(({ timeMs, kind }) => ({ timeMs, color: MARKER_APPEARANCES[kind].color })),
     [markers],
   );
 
   return (
-    <View style={styles.fill} testID={`compare-player-${sideName}`}>
-      <ZoomableVideo player={player} videoZoom={videoZoom} style={styles.fill}>
+    <View
+      testID={`compare-player-${sideName}`}
+      style={isLandscape ? styles.sideBySide : styles.shrinkable}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <ZoomableVideo
+        player={player}
+        videoZoom={videoZoom}
+        style={[styles.shrinkable, { height: (width * video.height) / video.width }]}
+      >
         <View style={styles.toolbar}>
           <View style={[styles.badge, styles.title]}>
             <AppText
@@ -70,6 +81,8 @@ export function ComparePlayer({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  shrinkable: { flexShrink: 1 },
+  sideBySide: { flex: 1, justifyContent: 'center' },
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',

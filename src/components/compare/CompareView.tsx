@@ -45,4 +45,4 @@ export function CompareView({ clips }: { clips: Pair<CompareClip> }): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ players: { flex: 1, gap: 2 } });
+const styles = StyleSheet.create({ players: { flex: 1, justifyContent: 'center', gap: 2 } });
