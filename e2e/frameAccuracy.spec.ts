@@ -85,3 +85,16 @@ for (const clipName of NUMBERED_CLIP_NAMES) {
     });
   });
 }
+
+test('names the displayed number in the frame accuracy check of the dev menu', async ({ page }) => {
+  await page.goto('/');
+  await page.getByTestId('dev-menu').click();
+  await page.getByRole('button', { name: 'Frame accuracy check' }).click();
+  await page.getByRole('button', { name: 'Trimmed' }).click();
+  await expect(page.getByTestId('expected-number')).toHaveText('81');
+
+  await page.getByTestId('frame-forward').click();
+
+  await expect(page.getByTestId('expected-number')).toHaveText('82');
+  await expect.poll(() => readFrameNumber(page.locator('video'))).toBe(82);
+});

@@ -60,16 +60,12 @@ export class FakeVideoPlayback implements VideoPlayback {
   readonly seekRule = 'lastAtOrBefore';
   /** Every player, in creation order. */
   readonly players: FakeVideoPlayer[] = [];
-  /** If false, each new player reports an error instead of becoming ready. */
-  canDecode = true;
 
   createPlayer(options: VideoPlayerOptions): FakeVideoPlayer {
     const player = new FakeVideoPlayer(options);
     this.players.push(player);
     Promise.resolve().then(() => {
-      if (player.isReleased) return;
-      if (this.canDecode) options.onReady();
-      else options.onError();
+      if (!player.isReleased) options.onReady();
     });
     return player;
   }

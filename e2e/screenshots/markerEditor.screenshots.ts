@@ -21,8 +21,8 @@ test('marking a race', async ({ page }) => {
   await addMarker(page, 'finish', 695, 'Jonas');
   await addMarker(page, 'finish', 701);
   await page.getByTestId('guide-line').click();
-  await dragBy(page.getByTestId('guide-line-start'), 92, 20);
-  await dragBy(page.getByTestId('guide-line-end'), 92, 30);
+  await dragBy(page.getByTestId('guide-line-start'), 84, 20);
+  await dragBy(page.getByTestId('guide-line-end'), 84, 30);
   await seekToFrame(page, 667);
   await captureScreen(page, 'editor', { hasLandscape: true });
 

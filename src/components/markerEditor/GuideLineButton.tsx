@@ -41,7 +41,7 @@ export function GuideLineButton({ videoZoom }: { videoZoom: VideoZoom }): ReactN
 
   return (
     <VideoToolButton
-      icon="analytics-outline"
+      icon="git-commit-outline"
       iconColor={video.guideLine ? 'warning' : 'onSurface'}
       label={video.guideLine ? 'Remove guide line' : 'Add guide line'}
       testID="guide-line"

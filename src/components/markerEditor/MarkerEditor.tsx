@@ -15,6 +15,7 @@ import { EditorLayout } from './EditorLayout';
 import { MARKER_APPEARANCES } from './markerAppearances';
 import { MarkerSheet } from './MarkerSheet';
 import { useMarkerEdits } from './useMarkerEdits';
+import { SheetPickerProvider } from '../sheetPicker/SheetPickerProvider';
 import { Overlay } from '../ui/Overlay';
 
 type MarkerEditorProps = {
@@ -43,17 +44,19 @@ export function MarkerEditor({
     }),
     [markers, video.slowMotionFactor],
   );
-  const [focusedMarker, setFocusedMarker] = useState(
-    () => markers.find(({ id }) => id === initialMarkerId) ?? results.start,
-  );
+  const [focusedMarkerId, setFocusedMarkerId] = useState(initialMarkerId);
+  const focusedMarker = markers.find(({ id }) => id === focusedMarkerId) ?? null;
   const [sheetMarker, setSheetMarker] = useState<Marker | null>(null);
 
   const player = useFramePlayer({
     path: video.localUri,
     frameTable,
-    initialFrameIndex: getNearestFrameIndex(frameTable, focusedMarker?.timeMs ?? 0),
+    initialFrameIndex: getNearestFrameIndex(
+      frameTable,
+      (focusedMarker ?? results.start)?.timeMs ?? 0,
+    ),
   });
-  const edits = useMarkerEdits(video.id, player, setFocusedMarker);
+  const edits = useMarkerEdits(video.id, player, setFocusedMarkerId);
 
   useTimingActivity();
   useStaleSheetGuard(video.id);
@@ -75,7 +78,9 @@ export function MarkerEditor({
 
   return (
     <EditorContext value={contextValue}>
-      <EditorLayout isStartRequested={isStartRequested} />
+      <SheetPickerProvider videoId={video.id}>
+        <EditorLayout isStartRequested={isStartRequested} />
+      </SheetPickerProvider>
       {sheetMarker && (
         <Overlay>
           {/* An Overlay renders its children outside this tree. */}

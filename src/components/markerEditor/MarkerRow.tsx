@@ -45,8 +45,8 @@ const styles = StyleSheet.create({
   row: {
     minHeight: sizes.touchTarget + 1,
     flexDirection: 'row',
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
   },
   highlight: { position: 'absolute', inset: 0, backgroundColor: colors.accentTint },
   editButton: {

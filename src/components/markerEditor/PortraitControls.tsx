@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { MARKER_KINDS } from '@/domain/timing/types';
 import { sizes, spacing } from '@/theme';
 
 import { useEditorContext } from './EditorContext';
@@ -15,6 +16,8 @@ import { SpeedButton } from '../player/SpeedButton';
 
 /** The panel's header and two rows. On a small phone the video shrinks to leave this much. */
 const MIN_RESULTS_HEIGHT = 158;
+/** Below this width, at the default text size, the three mark buttons fit only their labels. */
+const MIN_WIDTH_FOR_ICONS = 375;
 
 type PortraitControlsProps = { areResultsCollapsed: boolean; onExpandResults(): void };
 
@@ -23,6 +26,8 @@ export function PortraitControls({
   onExpandResults,
 }: PortraitControlsProps): ReactNode {
   const { player, ticks } = useEditorContext();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width / fontScale >= MIN_WIDTH_FOR_ICONS;
   return (
     <>
       <View style={styles.readoutRow}>
@@ -39,9 +44,9 @@ export function PortraitControls({
         <ScrubBar transport={player} ticks={ticks} />
         <JogControls transport={player} />
         <View style={styles.markRow}>
-          <MarkButton kind="start" style={styles.markButton} />
-          <MarkButton kind="lap" style={styles.markButton} />
-          <MarkButton kind="finish" style={styles.markButton} />
+          {MARKER_KINDS.map((kind) => (
+            <MarkButton key={kind} kind={kind} hasIcon={hasIcon} style={styles.markButton} />
+          ))}
         </View>
       </View>
     </>

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { FinishResult, LapResult } from '@/domain/timing/results';
-import { spacing } from '@/theme';
+import { colors, spacing } from '@/theme';
 
 import { useEditorContext } from './EditorContext';
 import { EDIT_BUTTON_INSET } from './MarkerRow';
@@ -68,6 +68,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingRight: EDIT_BUTTON_INSET,
     paddingBottom: 2,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
   },
   columnTitle: { paddingLeft: spacing.xs, textAlign: 'right' },
   emptyMessage: {

@@ -6,14 +6,12 @@ import type { Marker } from '@/domain/timing/types';
 import { colors, radii, sizes, spacing } from '@/theme';
 
 import { useEditorContext } from './EditorContext';
+import { MarkingInstructions } from './MarkingInstructions';
 import { FINISH_COLUMNS, LAP_COLUMNS } from './resultRows';
 import { ResultsList } from './ResultsList';
 import { SaveToSheetButton } from '../sheetPicker/SaveToSheetButton';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
-
-const NO_START_MESSAGE =
-  'Go to the frame where the race begins, such as the flash of the gun, and tap Set Start.';
 
 const TABS = {
   finish: {
@@ -29,14 +27,14 @@ const TABS = {
 };
 const TAB_KINDS = ['finish', 'lap'] as const;
 
-/** A chosen tab applies until another marker is focused, which shows that marker's tab. */
-type TabChoice = { kind: keyof typeof TABS; focusedMarker: Marker | null };
-
 export function ResultsPanel({ style }: { style: StyleProp<ViewStyle> }): ReactNode {
   const { video, start, finishResults, lapResults, focusedMarker } = useEditorContext();
-  const [choice, setChoice] = useState<TabChoice | null>(null);
-  const focusedKind = focusedMarker?.kind === 'lap' ? 'lap' : 'finish';
-  const selectedKind = choice?.focusedMarker === focusedMarker ? choice.kind : focusedKind;
+  const [selectedKind, setSelectedKind] = useState<keyof typeof TABS>('finish');
+  const [revealedMarker, setRevealedMarker] = useState<Marker | null>(null);
+  if (focusedMarker?.id !== revealedMarker?.id || focusedMarker?.kind !== revealedMarker?.kind) {
+    setRevealedMarker(focusedMarker);
+    if (focusedMarker && focusedMarker.kind !== 'start') setSelectedKind(focusedMarker.kind);
+  }
   const resultsByKind = { finish: finishResults, lap: lapResults };
 
   return (
@@ -49,7 +47,7 @@ export function ResultsPanel({ style }: { style: StyleProp<ViewStyle> }): ReactN
               role="tab"
               aria-selected={kind === selectedKind}
               style={styles.tab}
-              onPress={() => setChoice({ kind, focusedMarker })}
+              onPress={() => setSelectedKind(kind)}
             >
               <AppText
                 variant={kind === selectedKind ? 'bodyStrong' : 'body'}
@@ -63,12 +61,16 @@ export function ResultsPanel({ style }: { style: StyleProp<ViewStyle> }): ReactN
         </View>
         <SaveToSheetButton videoId={video.id} />
       </View>
-      <ResultsList
-        key={selectedKind}
-        results={resultsByKind[selectedKind]}
-        columns={TABS[selectedKind].columns}
-        emptyMessage={start ? TABS[selectedKind].emptyMessage : NO_START_MESSAGE}
-      />
+      {start ? (
+        <ResultsList
+          key={selectedKind}
+          results={resultsByKind[selectedKind]}
+          columns={TABS[selectedKind].columns}
+          emptyMessage={TABS[selectedKind].emptyMessage}
+        />
+      ) : (
+        <MarkingInstructions />
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatSeconds, formatTime } from '@/domain/format/formatTime';
@@ -10,32 +10,41 @@ import { spacing } from '@/theme';
 import { useEditorContext } from './EditorContext';
 import { AppText } from '../ui/AppText';
 
-/** The length of m:ss.SSS. A longer time is drawn smaller, in the same width. */
-const FULL_SIZE_LENGTH = 8;
-const FULL_FONT_SIZE = 54;
+const MAX_FONT_SIZE = 54;
+/** The mean character width of a time as a fraction of the font size, with a small margin. */
+const CHARACTER_WIDTH_RATIO = 0.41;
+/** The width of m:ss.SSS at MAX_FONT_SIZE. A longer time or a narrower screen reduces the size. */
+const MAX_TIME_WIDTH = 178;
 
 /** Shows the current frame's time from the start or, without a start, from the first frame. */
 export function TimeReadout({ direction }: { direction: 'row' | 'column' }): ReactNode {
   const { video, start, player } = useEditorContext();
   const frameIndex = useTransportState(player, (state) => state.frameIndex);
+  const [timeWidth, setTimeWidth] = useState(MAX_TIME_WIDTH);
   const { frameTable } = player;
 
   const startTimeMs = start?.timeMs ?? getMarkerTimeMs(frameTable, 0);
   const timeMs = getMarkerTimeMs(frameTable, frameIndex);
   const timeText = formatTime(calculateElapsedMs(timeMs, startTimeMs, video.slowMotionFactor));
+  const fontSize = Math.min(MAX_FONT_SIZE, timeWidth / timeText.length / CHARACTER_WIDTH_RATIO);
   const precisionMs = calculatePrecisionMs(frameTable, frameIndex, video.slowMotionFactor);
   const separator = direction === 'row' ? '\n' : ' · ';
 
   return (
     <View style={styles[direction]}>
-      <AppText
-        testID="elapsed-time"
-        variant="timeDisplay"
-        color={start ? 'onSurface' : 'onSurfaceMuted'}
-        style={{ fontSize: (FULL_FONT_SIZE * FULL_SIZE_LENGTH) / timeText.length }}
+      <View
+        style={styles.time}
+        onLayout={({ nativeEvent }) => setTimeWidth(nativeEvent.layout.width || MAX_TIME_WIDTH)}
       >
-        {timeText}
-      </AppText>
+        <AppText
+          testID="elapsed-time"
+          variant="timeDisplay"
+          color={start ? 'onSurface' : 'onSurfaceMuted'}
+          style={{ fontSize }}
+        >
+          {timeText}
+        </AppText>
+      </View>
       <AppText
         testID="frame-details"
         variant="caption"
@@ -50,7 +59,8 @@ export function TimeReadout({ direction }: { direction: 'row' | 'column' }): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   column: { flexGrow: 1, justifyContent: 'center' },
-  details: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  time: { width: MAX_TIME_WIDTH, flexShrink: 1 },
+  details: { minWidth: 62, fontVariant: ['tabular-nums'] },
 });

@@ -37,7 +37,7 @@ function describeChange({ before, after }: MarkerChange): string {
 export function useMarkerEdits(
   videoId: string,
   transport: Transport,
-  onMarkerAdded: (marker: Marker) => void,
+  onMarkerAdded: (markerId: string) => void,
 ): MarkerEdits {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
@@ -93,7 +93,7 @@ export function useMarkerEdits(
 
     if (!change.before) {
       recordChange(change);
-      onMarkerAdded(change.after);
+      onMarkerAdded(change.after.id);
     } else if (change.before.timeMs !== change.after.timeMs) {
       recordChangeWithToast(change);
     }

@@ -6,6 +6,7 @@ import type { VideoPlayback, VideoPlayer, VideoPlayerOptions } from '../VideoPla
 const TIME_UPDATE_INTERVAL_SEC = 1 / 30;
 /** `playing` is also false for a moment after a seek, so only a longer stop is an interruption. */
 const INTERRUPTION_TIMEOUT_MS = 500;
+const DURATION_POLL_INTERVAL_MS = 100;
 
 function createPlayer(options: VideoPlayerOptions): VideoPlayer {
   // Android would otherwise limit the whole display to the clip's frame rate.
@@ -15,6 +16,19 @@ function createPlayer(options: VideoPlayerOptions): VideoPlayer {
 
   let isReady = false;
   let interruptionTimer: ReturnType<typeof setTimeout> | undefined;
+  let durationTimer: ReturnType<typeof setInterval> | undefined;
+
+  function seekTo(timeMs: number): void {
+    clearInterval(durationTimer);
+    const { duration } = player;
+    player.currentTime = timeMs / 1000;
+    if (timeMs / 1000 <= duration) return;
+    // The seek was clamped, because the file's header omits the last frame from the duration.
+    // A player that corrects the duration after reading that frame sends no event.
+    durationTimer = setInterval(() => {
+      if (player.duration > duration) seekTo(timeMs);
+    }, DURATION_POLL_INTERVAL_MS);
+  }
 
   const subscriptions = [
     player.addListener('statusChange', ({ status }) => {
@@ -50,10 +64,9 @@ function createPlayer(options: VideoPlayerOptions): VideoPlayer {
       />
     ),
     getTimeMs: () => player.currentTime * 1000,
-    seekTo(timeMs) {
-      player.currentTime = timeMs / 1000;
-    },
+    seekTo,
     play(rate) {
+      clearInterval(durationTimer);
       clearTimeout(interruptionTimer);
       // Setting playbackRate starts a paused iOS player, so it is set only here.
       player.playbackRate = rate;
@@ -68,6 +81,7 @@ function createPlayer(options: VideoPlayerOptions): VideoPlayer {
       player.scrubbingModeOptions = { scrubbingModeEnabled: isEnabled };
     },
     release() {
+      clearInterval(durationTimer);
       clearTimeout(interruptionTimer);
       subscriptions.forEach((subscription) => subscription.remove());
       player.release();
