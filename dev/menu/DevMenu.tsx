@@ -15,6 +15,7 @@ import { showErrorToast } from '@/store/toastSlice';
 import type { AppThunk } from '@/store/types';
 import { colors, radii, sizes, spacing } from '@/theme';
 
+import { FrameAccuracyCheckHost } from './FrameAccuracyCheckHost';
 import { FAULT_LABELS, type FaultName, type Faults } from '../Faults';
 import { loadLargeLibrary } from '../sampleData/loadLargeLibrary';
 import { loadLargeSheet } from '../sampleData/loadLargeSheet';
@@ -42,7 +43,7 @@ function FaultRow({ name, faults }: { name: FaultName; faults: Faults }): ReactN
 }
 
 export function DevMenu({ services, faults }: { services: Services; faults: Faults }): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
+  const [view, setView] = useState<'closed' | 'menu' | 'frameAccuracy'>('closed');
 
   const [loadDataSet, isLoading] = useExclusiveAction(async (loaders: (() => AppThunk)[]) => {
     const store = await startApp(services);
@@ -51,10 +52,14 @@ export function DevMenu({ services, faults }: { services: Services; faults: Faul
     } catch (error) {
       store.dispatch(showErrorToast(error, String(error)));
     }
-    setIsOpen(false);
+    setView('closed');
   });
 
-  if (!isOpen) {
+  if (view === 'frameAccuracy') {
+    return <FrameAccuracyCheckHost services={services} onClose={() => setView('closed')} />;
+  }
+
+  if (view === 'closed') {
     return (
       <Pressable
         role="button"
@@ -62,7 +67,7 @@ export function DevMenu({ services, faults }: { services: Services; faults: Faul
         testID="dev-menu"
         hitSlop={spacing.sm}
         style={styles.handle}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setView('menu')}
       >
         <AppText variant="captionStrong" color="onSurfaceMuted" style={styles.handleLabel}>
           DEV
@@ -79,7 +84,7 @@ export function DevMenu({ services, faults }: { services: Services; faults: Faul
           icon="close"
           label="Close dev menu"
           variant="filled"
-          onPress={() => setIsOpen(false)}
+          onPress={() => setView('closed')}
         />
       </View>
       <ScrollView contentContainerStyle={styles.content}>
@@ -93,6 +98,10 @@ export function DevMenu({ services, faults }: { services: Services; faults: Faul
               onPress={() => loadDataSet(loaders)}
             />
           ))}
+        </ListGroup>
+        <SectionLabel>Device</SectionLabel>
+        <ListGroup>
+          <ListRow title="Frame accuracy check" onPress={() => setView('frameAccuracy')} />
         </ListGroup>
         <SectionLabel>Faults</SectionLabel>
         <ListGroup>
