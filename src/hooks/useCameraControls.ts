@@ -43,6 +43,12 @@ export function useCameraControls(
   const otherDevice = devices.find((candidate) => candidate !== device);
   const frameRate = selectFrameRate(device.frameRates, preference.frameRate);
 
+  /** A recording must wait for the new configuration, which would otherwise interrupt it. */
+  function beginReconfiguration(): void {
+    setSelectedFps(null);
+    setStatus('starting');
+  }
+
   return {
     device,
     status,
@@ -52,12 +58,12 @@ export function useCameraControls(
     canSwitchDevice: otherDevice !== undefined,
     switchDevice() {
       if (!otherDevice) return;
-      setSelectedFps(null);
+      beginReconfiguration();
       setZoom(MIN_ZOOM);
       onPreferenceChange({ cameraPosition: otherDevice.position });
     },
     setFrameRate(nextFrameRate) {
-      if (nextFrameRate !== frameRate) setSelectedFps(null);
+      if (nextFrameRate !== frameRate) beginReconfiguration();
       onPreferenceChange({ frameRate: nextFrameRate });
     },
     scaleZoom: (factor) => setZoom((current) => clampZoom(current * factor, device.maxZoom)),

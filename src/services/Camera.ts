@@ -22,6 +22,7 @@ export type CameraPreviewProps = {
   zoom: number;
   isActive: boolean;
   resizeMode: 'cover' | 'contain';
+  /** Reports `running` again after each change of `position` or `frameRate`. */
   onStatusChange(status: CameraStatus): void;
   /** Receives the rate that the camera negotiated, which can differ from `frameRate`. */
   onFpsSelected(fps: number): void;

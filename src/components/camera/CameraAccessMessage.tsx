@@ -12,7 +12,7 @@ import type { IconName } from '../ui/Icon';
 import { StateMessage } from '../ui/StateMessage';
 
 const PERMISSION_MESSAGE =
-  'Splitframe needs the camera to film your race and the microphone to hear the start. Splitframe uploads no video unless you turn on backup.';
+  'Splitframe needs the camera to film your race and the microphone to hear the start. It uploads nothing unless you turn on backup.';
 
 const CONTENT: Record<CameraAccessFailure, { icon: IconName; title: string; message: string }> = {
   cameraDenied: {

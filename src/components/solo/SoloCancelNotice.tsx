@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
-import type { SoloCancelReason } from '@/domain/solo/types';
+import type { SoloCancelReason, SoloSession } from '@/domain/solo/types';
 import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { useServices } from '@/hooks/useServices';
 
@@ -35,7 +35,9 @@ function NotificationsOffNotice(): ReactNode {
 }
 
 /** Explains a cancellation that the user did not ask for. */
-export function SoloCancelNotice({ reason }: { reason: SoloCancelReason | null }): ReactNode {
+export function SoloCancelNotice({ soloSession }: { soloSession: SoloSession }): ReactNode {
+  // A database that rejects a clip can reject the cancellation too, which leaves the clip pending.
+  const reason = soloSession.cancelReason ?? (soloSession.pendingVideoId ? 'saveFailed' : null);
   if (reason === null || reason === 'user') return null;
   return (
     <>

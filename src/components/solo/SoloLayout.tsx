@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { radii, sizes, spacing } from '@/theme';
 
+import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 
@@ -28,7 +29,10 @@ export function SoloLayout({
   children,
 }: SoloLayoutProps): ReactNode {
   const isLandscape = useIsLandscape();
-  const setupPaneStyle = isLandscape ? styles.landscapePane : styles.portraitPane;
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  const setupPaneStyle = isLandscape
+    ? styles.landscapePane
+    : [styles.portraitPane, isEnlarged && styles.enlargedPane];
   return (
     <Screen hasGlow={isSetup} edges={isSetup ? undefined : []} style={isLandscape && styles.row}>
       <View style={isSetup ? setupPaneStyle : StyleSheet.absoluteFill} collapsable={false}>
@@ -36,6 +40,16 @@ export function SoloLayout({
         <View style={[styles.camera, isSetup && styles.card]} collapsable={false}>
           {camera}
           {isSetup && cameraControls}
+          {isSetup && !isLandscape && (
+            <IconButton
+              icon={isEnlarged ? 'contract' : 'expand'}
+              label={isEnlarged ? 'Shrink preview' : 'Enlarge preview'}
+              variant="overlay"
+              testID="enlarge-preview"
+              style={styles.enlargeButton}
+              onPress={() => setIsEnlarged(!isEnlarged)}
+            />
+          )}
         </View>
       </View>
       {children}
@@ -46,6 +60,8 @@ export function SoloLayout({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   portraitPane: { height: '34%', paddingBottom: spacing.xs },
+  enlargedPane: { height: '72%' },
+  enlargeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   landscapePane: { width: '48%', paddingBottom: spacing.sm },
   camera: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   card: { marginHorizontal: sizes.screenMargin, borderRadius: radii.card },

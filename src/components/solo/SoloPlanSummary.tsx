@@ -49,7 +49,7 @@ export function SoloPlanSummary({ plan, frameRate, freeBytes }: SoloPlanSummaryP
         color={exceedsStorage ? 'warning' : 'onSurfaceMuted'}
         style={styles.text}
       >
-        {exceedsStorage ? `${summary} · may not fit in your free storage` : summary}
+        {exceedsStorage ? `${summary} · may not fit` : summary}
       </AppText>
     </View>
   );

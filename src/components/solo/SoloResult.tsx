@@ -39,7 +39,7 @@ export function SoloResult({ soloSession, clips }: SoloResultProps): ReactNode {
     <>
       <ScrollView contentContainerStyle={styles.section}>
         <SoloResultSummary soloSession={soloSession} />
-        <SoloCancelNotice reason={soloSession.cancelReason} />
+        <SoloCancelNotice soloSession={soloSession} />
         <SectionLabel style={styles.sectionLabel}>Clips</SectionLabel>
         {clips.length === 0 && (
           <AppText color="onSurfaceMuted">

@@ -35,7 +35,7 @@ export function SoloSessionActions({
         {stage.phase === 'countdown' && (
           <AppText color="onSurfaceSecondary" style={styles.instruction}>
             {state.completedClips === 0
-              ? 'Turn the volume up. Go on the long beep.'
+              ? 'Volume up. Go on the long beep.'
               : 'Go on the long beep.'}
           </AppText>
         )}

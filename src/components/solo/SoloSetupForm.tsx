@@ -8,7 +8,7 @@ import type { SoloFieldName } from '@/domain/solo/soloFields';
 import { createSoloPlan } from '@/domain/solo/soloPlan';
 import type { SoloSettings } from '@/domain/solo/soloSettings';
 import { useHasAccess } from '@/hooks/useHasAccess';
-import { sizes, spacing } from '@/theme';
+import { colors, sizes, spacing } from '@/theme';
 
 import { SoloField } from './SoloField';
 import { SoloPlanSummary } from './SoloPlanSummary';
@@ -81,7 +81,7 @@ export function SoloSetupForm({
           />
         </ListGroup>
       </KeyboardAwareScrollView>
-      <View style={styles.section}>
+      <View style={[styles.section, styles.footer]}>
         <SoloPlanSummary
           plan={createSoloPlan(settings)}
           frameRate={frameRate}
@@ -102,5 +102,6 @@ export function SoloSetupForm({
 
 const styles = StyleSheet.create({
   form: { flex: 1 },
+  footer: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.divider },
   section: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.sm },
 });

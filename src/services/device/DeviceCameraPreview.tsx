@@ -36,6 +36,10 @@ export function DeviceCameraPreview({
     allowHapticsAndSystemSoundsPlayback: true,
     allowBackgroundAudioPlayback: true,
     onSessionConfigSelected: ({ selectedFPS }) => onFpsSelected(selectedFPS ?? frameRate),
+    onConfigured() {
+      // iOS reconfigures a running session without another start event.
+      if (startCount > 0) onStatusChange('running');
+    },
     onStarted() {
       setStartCount((count) => count + 1);
       onStatusChange('running');

@@ -9,7 +9,9 @@ const START_TIMEOUT_MS = 10_000;
 const STOP_TIMEOUT_MS = 20_000;
 
 /** Starts `recorder`, and reduces its callbacks to one start result and one end reason. */
-export function startNativeRecorder(recorder: Recorder): Promise<CameraRecording> {
+export function startNativeRecorder(
+  recorder: Pick<Recorder, 'startRecording' | 'stopRecording'>,
+): Promise<CameraRecording> {
   return new Promise((resolveStart, rejectStart) => {
     let isStopRequested = false;
     let hasEnded = false;
