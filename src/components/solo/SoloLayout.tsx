@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { radii, sizes, spacing } from '@/theme';
@@ -30,9 +31,10 @@ export function SoloLayout({
 }: SoloLayoutProps): ReactNode {
   const isLandscape = useIsLandscape();
   const [isEnlarged, setIsEnlarged] = useState(false);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const setupPaneStyle = isLandscape
     ? styles.landscapePane
-    : [styles.portraitPane, isEnlarged && styles.enlargedPane];
+    : [styles.portraitPane, isEnlarged && !isKeyboardVisible && styles.enlargedPane];
   return (
     <Screen hasGlow={isSetup} edges={isSetup ? undefined : []} style={isLandscape && styles.row}>
       <View style={isSetup ? setupPaneStyle : StyleSheet.absoluteFill} collapsable={false}>

@@ -95,6 +95,6 @@ it('stops a recorder that does not start within 10 s', async () => {
 
   jest.advanceTimersByTime(10_000);
 
-  await expect(pendingRecording).rejects.toThrow('did not start within 10000 ms');
+  await expect(pendingRecording).rejects.toThrow('did not start within 10 s');
   expect(recorder.stopRecording).toHaveBeenCalledTimes(1);
 });

@@ -5,8 +5,23 @@ import type { RecordingEndReason } from '@/domain/recording/types';
 import type { CameraRecording } from '../Camera';
 
 /** CameraX keeps a start pending for as long as the camera delivers no frames. */
-const START_TIMEOUT_MS = 10_000;
-const STOP_TIMEOUT_MS = 20_000;
+const START_TIMEOUT_SEC = 10;
+const STOP_TIMEOUT_SEC = 20;
+
+/**
+ * Counts one-second intervals, so that time during which the system suspends the app does not
+ * count. Returns a function that cancels the timeout.
+ */
+function startTimeout(durationSec: number, onTimeout: () => void): () => void {
+  let remainingSec = durationSec;
+  const timer = setInterval(() => {
+    remainingSec -= 1;
+    if (remainingSec > 0) return;
+    clearInterval(timer);
+    onTimeout();
+  }, 1000);
+  return () => clearInterval(timer);
+}
 
 /** Starts `recorder`, and reduces its callbacks to one start result and one end reason. */
 export function startNativeRecorder(
@@ -20,24 +35,24 @@ export function startNativeRecorder(
       resolveCompletion = resolve;
     });
 
-    let stopTimer: ReturnType<typeof setTimeout> | undefined;
-    const startTimer = setTimeout(() => {
-      rejectStart(new Error(`the recording did not start within ${START_TIMEOUT_MS} ms`));
+    let cancelStopTimeout: (() => void) | undefined;
+    const cancelStartTimeout = startTimeout(START_TIMEOUT_SEC, () => {
+      rejectStart(new Error(`the recording did not start within ${START_TIMEOUT_SEC} s`));
       stopRecording();
-    }, START_TIMEOUT_MS);
+    });
 
     function stopRecording(): void {
       if (isStopRequested || hasEnded) return;
       isStopRequested = true;
-      stopTimer = setTimeout(() => endRecording('interrupted'), STOP_TIMEOUT_MS);
+      cancelStopTimeout = startTimeout(STOP_TIMEOUT_SEC, () => endRecording('interrupted'));
       // Android rejects the call if the recording has just ended; its callback still arrives.
       recorder.stopRecording().catch(() => undefined);
     }
 
     function endRecording(reason: RecordingEndReason, cause?: unknown): void {
       hasEnded = true;
-      clearTimeout(startTimer);
-      clearTimeout(stopTimer);
+      cancelStartTimeout();
+      cancelStopTimeout?.();
       // Android can finalize a recording without settling the promise of startRecording.
       rejectStart(new Error(`the recording ended before its start: ${reason}`, { cause }));
       resolveCompletion(reason);
@@ -54,7 +69,7 @@ export function startNativeRecorder(
     }
 
     recorder.startRecording(handleFinish, handleError).then(() => {
-      clearTimeout(startTimer);
+      cancelStartTimeout();
       resolveStart({ stopRecording, completion });
     }, handleError);
   });
