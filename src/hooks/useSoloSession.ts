@@ -41,7 +41,7 @@ export function useSoloSession(): SoloSessionControls {
     const { data: soloSession } = await createSoloSession(plan);
     if (!soloSession || !navigation.isFocused()) return;
     runnerRef.current = dispatch(
-      runSoloSession(soloSession, plan, (state) =>
+      runSoloSession(soloSession.id, plan, (state) =>
         setRun(isCancelledWithoutClips(state) ? null : { sessionId: soloSession.id, state }),
       ),
     );

@@ -7,21 +7,11 @@ import { updateSettings } from '@/store/settings/settingsThunks';
 import type { FaultName } from '@dev/Faults';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { renderApp } from '@dev/testing/renderApp';
+import { advanceTime, getButton, renderPushedScreen } from '@dev/testing/screenHelpers';
 import { startTestApp } from '@dev/testing/startTestApp';
 
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
-}
-
-async function openRecorder(services = createTestServices()) {
-  const app = await renderApp('/', services);
-  await act(() => router.navigate('/record'));
-  await advanceTime(100);
-  return app;
+function openRecorder(services = createTestServices()) {
+  return renderPushedScreen('/record', services);
 }
 
 function openRecorderWithFault(faultName: FaultName) {

@@ -3,20 +3,10 @@ import { router } from 'expo-router';
 
 import { createTestServices, relaunchServices } from '@dev/testing/createTestServices';
 import { renderApp } from '@dev/testing/renderApp';
+import { advanceTime, getButton, renderPushedScreen } from '@dev/testing/screenHelpers';
 
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
-}
-
-async function openSolo(services = createTestServices()) {
-  const app = await renderApp('/', services);
-  await act(() => router.navigate('/solo'));
-  await advanceTime(100);
-  return app;
+function openSolo(services = createTestServices()) {
+  return renderPushedScreen('/solo', services);
 }
 
 /** With the default settings, the clips span 10–25 s, 85–100 s and 160–175 s. */
@@ -171,12 +161,12 @@ describe('result', () => {
   it('lists the clips in recording order', async () => {
     await runSession(176_000);
 
-    const titles = await screen.findAllByText(/^Solo 16:42/);
+    const titles = await screen.findAllByText(/^Solo clip/);
 
     expect(titles.map((title) => title.children[0])).toEqual([
-      'Solo 16:42, clip 1',
-      'Solo 16:42, clip 2',
-      'Solo 16:42, clip 3',
+      'Solo clip 1',
+      'Solo clip 2',
+      'Solo clip 3',
     ]);
   });
 

@@ -1,19 +1,16 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { findClipsToCompare, findFastestClip } from '@/domain/solo/soloClips';
 import type { SoloSession } from '@/domain/solo/types';
 import type { VideoSummary } from '@/domain/video/types';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { sizes, spacing } from '@/theme';
 
-import { ClipGapBadge } from './ClipGapBadge';
 import { SoloCancelNotice } from './SoloCancelNotice';
+import { SoloClipList } from './SoloClipList';
+import { SoloResultActions } from './SoloResultActions';
 import { SoloResultSummary } from './SoloResultSummary';
-import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { SectionLabel } from '../ui/SectionLabel';
-import { VideoCard } from '../videos/VideoCard';
 
 type SoloResultProps = {
   soloSession: SoloSession;
@@ -21,77 +18,35 @@ type SoloResultProps = {
   clips: VideoSummary[];
 };
 
-function openEditor(video: VideoSummary): void {
-  router.navigate(`/video/${video.id}`);
-}
-
-function openCompare([firstClip, secondClip]: VideoSummary[]): void {
-  router.navigate({
-    pathname: '/compare',
-    params: { firstVideoId: firstClip.id, secondVideoId: secondClip.id },
-  });
-}
-
 export function SoloResult({ soloSession, clips }: SoloResultProps): ReactNode {
-  const fastestClip = findFastestClip(clips);
-  const clipsToCompare = findClipsToCompare(clips);
+  const isLandscape = useIsLandscape();
   return (
-    <>
-      <ScrollView contentContainerStyle={styles.section}>
-        <SoloResultSummary soloSession={soloSession} />
-        <SoloCancelNotice soloSession={soloSession} />
-        <SectionLabel style={styles.sectionLabel}>Clips</SectionLabel>
-        {clips.length === 0 && (
-          <AppText color="onSurfaceMuted">
-            This session has no clips. Start a new session to record some.
-          </AppText>
-        )}
-        {clips.map((clip) => (
-          <VideoCard
-            key={clip.id}
-            video={clip}
-            badge={
-              <ClipGapBadge
-                timeMs={clip.winningTimeMs}
-                bestTimeMs={fastestClip?.winningTimeMs ?? null}
-              />
-            }
-            onPress={openEditor}
-          />
-        ))}
-      </ScrollView>
-      <View style={[styles.section, styles.row]}>
-        <Button
-          label="New session"
-          variant={clipsToCompare ? 'secondary' : 'primary'}
-          testID="new-session"
-          style={styles.button}
-          onPress={() => router.replace('/solo')}
-        />
-        {clipsToCompare && (
-          <Button
-            label="Compare"
-            icon="git-compare-outline"
-            testID="compare-clips"
-            style={styles.button}
-            onPress={() => openCompare(clipsToCompare)}
-          />
-        )}
+    <View style={styles.row}>
+      <View style={styles.column}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <SoloResultSummary soloSession={soloSession} />
+          <SoloCancelNotice soloSession={soloSession} />
+          {!isLandscape && (
+            <>
+              <SectionLabel style={styles.sectionLabel}>Clips</SectionLabel>
+              <SoloClipList clips={clips} />
+            </>
+          )}
+        </ScrollView>
+        <SoloResultActions clips={clips} />
       </View>
-    </>
+      {isLandscape && (
+        <ScrollView style={styles.column} contentContainerStyle={styles.content}>
+          <SoloClipList clips={clips} />
+        </ScrollView>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  section: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: sizes.screenMargin,
-    paddingVertical: spacing.sm,
-  },
+  row: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1 },
+  content: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.sm },
   sectionLabel: { paddingTop: spacing.sm, paddingBottom: 0 },
-  row: { flexDirection: 'row' },
-  button: { flex: 1 },
 });

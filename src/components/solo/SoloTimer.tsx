@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { clamp } from '@/domain/clamp';
 import { formatDuration } from '@/domain/format/formatTime';
 import { isRecordingStep, isWaiting, type SoloStage } from '@/domain/solo/soloState';
 import { useMonotonicTimeMs } from '@/hooks/useMonotonicTimeMs';
@@ -19,7 +20,7 @@ function calculateRemainingFraction(
   { startMs, deadlineMs }: { startMs: number; deadlineMs: number },
   nowMs: number,
 ): number {
-  return Math.max(0, Math.min(1, 1 - (nowMs - startMs) / (deadlineMs - startMs)));
+  return 1 - clamp((nowMs - startMs) / (deadlineMs - startMs), 0, 1);
 }
 
 function createReadout(stage: SoloStage, nowMs: number): Readout {

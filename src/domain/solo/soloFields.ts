@@ -1,3 +1,5 @@
+import { clamp } from '../clamp';
+
 export const SOLO_FIELD_RANGES = {
   clipCount: { min: 1, max: 50 },
   clipLengthSec: { min: 5, max: 600 },
@@ -27,5 +29,5 @@ export function stepSoloField(name: SoloFieldName, value: number, direction: 1 |
   const stepSize = getStepSize(name, adjacentValue);
   const roundStepCount = direction === 1 ? Math.ceil : Math.floor;
   const { min, max } = SOLO_FIELD_RANGES[name];
-  return Math.max(min, Math.min(roundStepCount(adjacentValue / stepSize) * stepSize, max));
+  return clamp(roundStepCount(adjacentValue / stepSize) * stepSize, min, max);
 }

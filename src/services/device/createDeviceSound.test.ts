@@ -1,4 +1,5 @@
-import { createAudioPlayer } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { createDeviceSound } from './createDeviceSound';
 
@@ -7,6 +8,7 @@ const mockCalls: string[] = [];
 jest.mock('@assets/sounds/countdown_beep.wav', () => 'countdown');
 jest.mock('@assets/sounds/start_beep.wav', () => 'start');
 jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(async () => {}),
   createAudioPlayer: jest.fn((source: string) => ({
     seekTo: async (seconds: number) => mockCalls.push(`${source}.seekTo(${seconds})`),
     play: () => mockCalls.push(`${source}.play()`),
@@ -32,4 +34,15 @@ it('rewinds a beep before playing it', async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   expect(mockCalls).toEqual(['start.seekTo(0)', 'start.play()']);
+});
+
+it('sets the audio mode on Android, and leaves it to the camera on iOS', () => {
+  createDeviceSound().loadBeeps();
+
+  expect(jest.mocked(setAudioModeAsync).mock.calls).toEqual(
+    Platform.select({
+      ios: [],
+      android: [[{ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }]],
+    }),
+  );
 });

@@ -1,8 +1,6 @@
 import { addSoloClip } from '@/database/soloSessionRepository';
-import { formatTimeOfDay } from '@/domain/format/formatDate';
 import { StorageFullError } from '@/domain/recording/storage';
 import type { SoloEvent } from '@/domain/solo/reduceSoloState';
-import type { SoloSession } from '@/domain/solo/types';
 import { InvalidClipError } from '@/domain/video/InvalidClipError';
 
 import { saveRecordedClip } from '../recording/saveRecordedClip';
@@ -11,7 +9,7 @@ import type { AppThunk } from '../types';
 import { enqueueSoloSessionUpdate } from './soloApi';
 
 type SoloClipOptions = {
-  soloSession: SoloSession;
+  sessionId: string;
   clipNumber: number;
   /** Resolves when the clip is to stop, which can be before the camera has started. */
   stopRequest: Promise<void>;
@@ -20,7 +18,7 @@ type SoloClipOptions = {
 
 /** Records and saves one clip. Its last event is always `clipSaved` or `clipFailed`. */
 export function recordSoloClip({
-  soloSession: { id: sessionId, createdAt },
+  sessionId,
   clipNumber,
   stopRequest,
   sendEvent,
@@ -46,7 +44,7 @@ export function recordSoloClip({
     try {
       await dispatch(
         saveRecordedClip(clip, {
-          title: `Solo ${formatTimeOfDay(createdAt)}, clip ${clipNumber}`,
+          title: `Solo clip ${clipNumber}`,
           writeRelatedRows: (session) => addSoloClip(session, sessionId, videoId),
         }),
       );

@@ -18,7 +18,7 @@ async function startSession(planChanges: Partial<SoloPlan> = {}, services = crea
     .dispatch(soloApi.endpoints.createSoloSession.initiate(plan))
     .unwrap();
   const startTimeMs = Date.now();
-  const runner = app.store.dispatch(runSoloSession(soloSession, plan, () => {}));
+  const runner = app.store.dispatch(runSoloSession(soloSession.id, plan, () => {}));
 
   async function readStoredSession({ database }: TestApp = app) {
     await jest.advanceTimersByTimeAsync(100);
@@ -46,7 +46,7 @@ describe('schedule', () => {
     expect(await readStoredSession()).toMatchObject({
       state: 'done',
       completedClips: 3,
-      clipTitles: ['Solo 16:42, clip 1', 'Solo 16:42, clip 2', 'Solo 16:42, clip 3'],
+      clipTitles: ['Solo clip 1', 'Solo clip 2', 'Solo clip 3'],
     });
   });
 

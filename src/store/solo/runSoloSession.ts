@@ -6,7 +6,7 @@ import {
   isRecordingStep,
   type SoloState,
 } from '@/domain/solo/soloState';
-import type { SoloPlan, SoloSession } from '@/domain/solo/types';
+import type { SoloPlan } from '@/domain/solo/types';
 
 import type { AppThunk } from '../types';
 import { playSoloCue } from './playSoloCue';
@@ -22,7 +22,7 @@ export type SoloRunner = { sendCommand(command: SoloCommand): void };
 
 /** Starts a session. It feeds time and camera events to the reducer, and performs the effects. */
 export function runSoloSession(
-  soloSession: SoloSession,
+  sessionId: string,
   plan: SoloPlan,
   onStateChange: (state: SoloState) => void,
 ): AppThunk<SoloRunner> {
@@ -59,7 +59,7 @@ export function runSoloSession(
         requestClipStop = resolve;
       });
       const clipNumber = state.completedClips + 1;
-      void dispatch(recordSoloClip({ soloSession, clipNumber, stopRequest, sendEvent }));
+      void dispatch(recordSoloClip({ sessionId, clipNumber, stopRequest, sendEvent }));
     }
 
     function performEffects(previousState: SoloState): void {
@@ -73,7 +73,7 @@ export function runSoloSession(
         notifications.showNotification(BACKGROUND_NOTIFICATION).catch(console.warn);
       }
       if (hasNewCancelReason || stage.phase !== previousState.stage.phase) {
-        dispatch(enqueueSoloSessionUpdate(soloSession.id, { state: stage.phase, cancelReason }));
+        dispatch(enqueueSoloSessionUpdate(sessionId, { state: stage.phase, cancelReason }));
       }
       if (hasEnded(stage)) unsubscribe();
     }
