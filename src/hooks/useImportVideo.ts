@@ -41,8 +41,7 @@ export function useImportVideo(): VideoImport {
   }
 
   function presentVideo(video: Video): void {
-    const openEditor = (): void => router.navigate(`/video/${video.id}`);
-    if (navigation.isFocused()) return openEditor();
+    if (navigation.isFocused()) return router.navigate(`/video/${video.id}`);
     // The user may be recording by now, so the import does not navigate.
     dispatch(showToast({ kind: 'success', message: `Imported “${video.title}”` }));
   }

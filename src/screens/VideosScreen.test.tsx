@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { videosApi } from '@/store/videos/videosApi';
-import { duplicateVideo } from '@dev/sampleData/duplicateVideo';
 import { addSampleSoloSession } from '@dev/sampleData/addSampleSoloSession';
+import { duplicateVideo } from '@dev/sampleData/duplicateVideo';
 import { addTestVideo } from '@dev/testing/addTestVideo';
 import { TEST_START_TIME_MS } from '@dev/testing/createTestServices';
 import { renderApp } from '@dev/testing/renderApp';

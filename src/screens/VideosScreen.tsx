@@ -15,13 +15,12 @@ import { VideoSearchResults } from '@/components/videos/VideoSearchResults';
 import { VideoShortcuts } from '@/components/videos/VideoShortcuts';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useImportVideo } from '@/hooks/useImportVideo';
-import { useListVideosQuery } from '@/store/videos/videosApi';
+import { useVideoList } from '@/hooks/useVideoList';
 import { sizes, spacing } from '@/theme';
 
 export function VideosScreen(): ReactNode {
   const isFocused = useIsFocused();
-  // The screen stays mounted under the editor, where each new marker would reload the whole list.
-  const { data: videos, error, refetch } = useListVideosQuery(undefined, { skip: !isFocused });
+  const { data: videos, error, refetch } = useVideoList();
   const { startImport, isImporting, progress } = useImportVideo();
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);

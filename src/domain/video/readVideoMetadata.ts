@@ -15,6 +15,7 @@ import { findCaptureFps, findFilmedAt } from './metadataTags';
 import type { FrameTable } from './types';
 
 const FRAMES_PER_BATCH = 2000;
+const METADATA_ONLY = { metadataOnly: true };
 
 export type RangeReader = {
   sizeBytes: number;
@@ -50,11 +51,14 @@ async function readFrameTimestamps(
   durationSeconds: number,
   { onProgress, canYield = () => true }: ReadMetadataOptions,
 ): Promise<number[]> {
-  const packets = new EncodedPacketSink(track).packets(undefined, undefined, {
-    metadataOnly: true,
-  });
+  const sink = new EncodedPacketSink(track);
   const timestampsMs: number[] = [];
-  for await (const { timestamp } of packets) {
+  for (
+    let packet = await sink.getFirstPacket(METADATA_ONLY);
+    packet !== null;
+    packet = await sink.getNextPacket(packet, METADATA_ONLY)
+  ) {
+    const { timestamp } = packet;
     // An edit list hides the frames before time 0.
     if (timestamp < 0) continue;
     timestampsMs.push(Math.round(timestamp * 1e6) / 1000);
@@ -73,14 +77,14 @@ async function parseInput(input: Input, options: ReadMetadataOptions): Promise<V
   const track = await input.getPrimaryVideoTrack();
   if (!track) throw new InvalidClipError('noVideoTrack', 'file has no video track');
 
-  const durationSeconds = await track.computeDuration({ metadataOnly: true });
+  const durationSeconds = await track.computeDuration(METADATA_ONLY);
   const frameTimestampsMs = await readFrameTimestamps(track, durationSeconds, options);
   if (frameTimestampsMs.length < 2) {
     throw new InvalidClipError('tooShort', `frame count ${frameTimestampsMs.length} is below 2`);
   }
 
   const tags = await input.getMetadataTags();
-  const fileDurationSeconds = await input.computeDuration(undefined, { metadataOnly: true });
+  const fileDurationSeconds = await input.computeDuration(undefined, METADATA_ONLY);
   return {
     frameTimestampsMs,
     width: await track.getDisplayWidth(),
