@@ -9,13 +9,13 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { useListVideosQuery } from '@/store/videos/videosApi';
+import { useVideoList } from '@/hooks/useVideoList';
 
 type RouteParams = { firstVideoId?: string; secondVideoId?: string };
 
 export function ComparePickerScreen(): ReactNode {
   const { firstVideoId, secondVideoId } = useLocalSearchParams<RouteParams>();
-  const { data: videos, error, refetch } = useListVideosQuery();
+  const { data: videos, error, refetch } = useVideoList();
 
   function renderContent(): ReactNode {
     if (error) return <ErrorState title="Could not load videos" error={error} onRetry={refetch} />;
