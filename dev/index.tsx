@@ -5,6 +5,8 @@ import { type ReactNode, Suspense, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { App } from '@/App';
+import { defineBackgroundTask } from '@/services/device/createDeviceBackgroundTask';
+import { runBackgroundBackup } from '@/store/backup/runBackgroundBackup';
 import { colors } from '@/theme';
 
 import { createDevServices } from './createDevServices';
@@ -28,6 +30,7 @@ const styles = StyleSheet.create({
   root: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
 });
 
+defineBackgroundTask(async () => runBackgroundBackup(await servicesPromise));
 registerRootComponent(() => (
   <View style={styles.root}>
     <Suspense>

@@ -1,5 +1,43 @@
-import type { AppThunk } from '../types';
+import { isFulfilled, type UnknownAction } from '@reduxjs/toolkit';
 
+import { addAppListener } from '../addAppListener';
+import { databaseApi } from '../databaseApi';
+import type { AppThunk, RootState } from '../types';
+import { videosApi } from '../videos/videosApi';
+import { getBackupQueue } from './BackupQueue';
+import { selectIsInForeground } from './backupSlice';
+import {
+  refreshDeviceConditions,
+  selectDownloadPauseReason,
+  selectUploadPauseReason,
+} from './pauseReasons';
+
+const CONDITION_SELECTORS = [selectUploadPauseReason, selectDownloadPauseReason, selectIsInForeground];
+
+function isDatabaseWrite(action: UnknownAction): boolean {
+  if (databaseApi.util.invalidateTags.match(action)) return true;
+  return isFulfilled(action) && (action.meta.arg as { type?: string }).type === 'mutation';
+}
+
+function canAddWork(action: UnknownAction, state: RootState): boolean {
+  if (videosApi.endpoints.deleteVideo.matchFulfilled(action)) return true;
+  return state.settings.isBackupEnabled && isDatabaseWrite(action);
+}
+
+/** Runs the queue now and whenever its work or its conditions change. */
 export function initializeBackup(): AppThunk {
-  return async () => {};
+  return async (dispatch, _getState, { services: { appLifecycle, network } }) => {
+    const queue = dispatch(getBackupQueue());
+    dispatch(addAppListener({ predicate: canAddWork, effect: () => queue.requestRun() }));
+    dispatch(
+      addAppListener({
+        predicate: (_action, state, previousState) =>
+          CONDITION_SELECTORS.some((select) => select(state) !== select(previousState)),
+        effect: () => queue.requestImmediateRun(),
+      }),
+    );
+    network.subscribe(() => dispatch(refreshDeviceConditions()));
+    appLifecycle.subscribe(() => dispatch(refreshDeviceConditions()));
+    queue.requestRun();
+  };
 }

@@ -1,5 +1,15 @@
+import { loadIdentity } from '../identity/identityThunks';
 import type { AppThunk } from '../types';
+import { wipeLocalData } from './wipeLocalData';
 
+/** Loads the identity, and completes a wipe that the end of the process cut off. */
 export function completeInterruptedWipe(): AppThunk {
-  return async () => {};
+  return async (dispatch) => {
+    try {
+      const { wipeState } = await dispatch(loadIdentity());
+      if (wipeState === 'started') await dispatch(wipeLocalData());
+    } catch {
+      // The app opens without its secure storage, and the backup queue loads the identity later.
+    }
+  };
 }

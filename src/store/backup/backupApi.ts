@@ -1,0 +1,25 @@
+import { changeBackupState, getBackupSummary } from '@/database/uploadRepository';
+
+import { createQueryFn, databaseApi } from '../databaseApi';
+import { getBackupQueue } from './BackupQueue';
+
+export const backupApi = databaseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getBackupSummary: build.query({
+      queryFn: createQueryFn((_arg: void, { database }) => database.read(getBackupSummary)),
+      providesTags: ['VideoList'],
+    }),
+    /** Retries one failed upload, or all of them without `videoId`. */
+    retryUploads: build.mutation({
+      queryFn: createQueryFn(async ({ videoId }: { videoId?: string }, { database, dispatch }) => {
+        await database.write((session) =>
+          changeBackupState(session, { videoId, from: ['failed'], to: 'pending' }),
+        );
+        dispatch(getBackupQueue()).requestImmediateRun();
+      }),
+      invalidatesTags: ['VideoList', 'Video'],
+    }),
+  }),
+});
+
+export const { useGetBackupSummaryQuery, useRetryUploadsMutation } = backupApi;
