@@ -72,9 +72,10 @@ export function startWipe(identity: Identity, newAccount: Credentials): Identity
   };
 }
 
-export function getDeletionStatus({ wipeState, pendingDeletion }: Identity): DeletionStatus {
+/** A build without a server has uploaded nothing, so it has no confirmation to wait for. */
+export function getDeletionStatus({ wipeState, pendingDeletion }: Identity, hasServer: boolean): DeletionStatus {
   if (wipeState === 'started') return 'wiping';
   if (wipeState === 'failed') return 'failed';
-  if (pendingDeletion.length > 0) return 'pending';
+  if (hasServer && pendingDeletion.length > 0) return 'pending';
   return wipeState === 'done' ? 'confirmed' : 'none';
 }

@@ -12,13 +12,7 @@ export type RestorePlan = {
   shortfallBytes: number;
 };
 
-export type RestoreProgress = {
-  doneCount: number;
-  failedCount: number;
-  pendingCount: number;
-  transferredBytes: number;
-  totalBytes: number;
-};
+type DownloadCounts = { doneCount: number; failedCount: number; pendingCount: number };
 
 export function sumSizeBytes(backups: readonly RemoteBackup[]): number {
   return backups.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
@@ -33,18 +27,24 @@ export function sortNewestFirst(backups: readonly RemoteBackup[]): RemoteBackup[
   return [...backups].sort((a, b) => (b.metadata?.createdAt ?? 0) - (a.metadata?.createdAt ?? 0));
 }
 
-export function calculateRestoreProgress(
+function isPending({ isDone, failureReason }: Download): boolean {
+  return !isDone && failureReason === null;
+}
+
+export function countDownloads(downloads: readonly Download[]): DownloadCounts {
+  const doneCount = downloads.filter(({ isDone }) => isDone).length;
+  const pendingCount = downloads.filter(isPending).length;
+  return { doneCount, pendingCount, failedCount: downloads.length - doneCount - pendingCount };
+}
+
+/** Adds the offset of `transfer`, if it is a pending download, to the sizes of the finished ones. */
+export function sumTransferredBytes(
   downloads: readonly Download[],
   transfer: TransferProgress | null,
-): RestoreProgress {
-  const done = downloads.filter(({ isDone }) => isDone);
-  const pending = downloads.filter(({ isDone, failureReason }) => !isDone && !failureReason);
-  const isTransferPending = pending.some(({ videoId }) => videoId === transfer?.videoId);
-  return {
-    doneCount: done.length,
-    failedCount: downloads.length - done.length - pending.length,
-    pendingCount: pending.length,
-    transferredBytes: sumSizeBytes(done) + (transfer && isTransferPending ? transfer.offset : 0),
-    totalBytes: sumSizeBytes(downloads),
-  };
+): number {
+  return downloads.reduce((total, download) => {
+    if (download.isDone) return total + download.sizeBytes;
+    const isActive = isPending(download) && download.videoId === transfer?.videoId;
+    return isActive ? total + transfer.offset : total;
+  }, 0);
 }

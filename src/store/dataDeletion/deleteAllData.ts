@@ -40,7 +40,7 @@ export function deleteAllData(): AppThunk {
     });
 }
 
-export function dismissDeletionConfirmation(): AppThunk {
+export function dismissDeletionNotice(): AppThunk {
   return (dispatch) =>
     dispatch(getBackupQueue()).suspendDuring(async () => {
       await dispatch(updateIdentity((identity) => ({ ...identity, wipeState: 'none' })));

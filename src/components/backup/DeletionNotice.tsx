@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useServices } from '@/hooks/useServices';
+import { selectDeletionStatus } from '@/store/backup/backupSlice';
+import { dismissDeletionNotice } from '@/store/dataDeletion/deleteAllData';
+import { showErrorToast } from '@/store/toastSlice';
+
+import { Notice } from '../ui/Notice';
+
+export function DeletionNotice({ onRetry }: { onRetry(): void }): ReactNode {
+  const dispatch = useAppDispatch();
+  const hasServer = useServices().server.baseUrl !== null;
+  const status = useAppSelector((state) => selectDeletionStatus(state, hasServer));
+
+  function dismissNotice(): void {
+    dispatch(dismissDeletionNotice()).catch((error: unknown) => dispatch(showErrorToast(error)));
+  }
+
+  switch (status) {
+    case 'none':
+      return null;
+    case 'wiping':
+      return <Notice message="Deleting your data from this phone…" />;
+    case 'failed':
+      return (
+        <Notice
+          kind="error"
+          message="Some data on this phone could not be deleted."
+          action={{ label: 'Try again', onPress: onRetry }}
+        />
+      );
+    case 'pending':
+      return (
+        <Notice
+          kind="warning"
+          message="Deleted from this phone. Cloud deletion is pending: Splitframe keeps trying while it is installed and online."
+        />
+      );
+    case 'confirmed':
+      return (
+        <Notice
+          kind="success"
+          message={hasServer ? 'Deleted from this phone. Cloud deletion is confirmed.' : 'Deleted from this phone.'}
+          action={{ label: 'OK', onPress: dismissNotice }}
+        />
+      );
+  }
+}

@@ -1,0 +1,27 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+
+import type { CloudUsage } from '@/domain/backup/types';
+import {
+  selectIdentity,
+  selectIsInForeground,
+  selectIsOnline,
+  selectUsage,
+} from '@/store/backup/backupSlice';
+import { subscribeToUsage } from '@/store/backup/subscribeToUsage';
+
+import { useAppDispatch, useAppSelector } from './useAppStore';
+
+/** Connects to the server while the screen is visible, so mount it only after the user opts in. */
+export function useCloudUsage(): CloudUsage | null {
+  const dispatch = useAppDispatch();
+  const credentials = useAppSelector((state) => selectIdentity(state)?.current);
+  const canConnect = useAppSelector((state) => selectIsOnline(state) && selectIsInForeground(state));
+  useFocusEffect(
+    useCallback(
+      () => (credentials && canConnect ? dispatch(subscribeToUsage(credentials)) : undefined),
+      [canConnect, credentials, dispatch],
+    ),
+  );
+  return useAppSelector(selectUsage);
+}
