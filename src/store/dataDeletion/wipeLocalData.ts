@@ -7,7 +7,7 @@ import { STOPWATCH_STORAGE_KEY } from '../stopwatch/initializeStopwatch';
 import type { AppThunk } from '../types';
 import { emptyDirectory } from '../videos/emptyDirectory';
 
-const DIRECTORIES = [...MEDIA_DIRECTORIES, EXPORT_DIRECTORY];
+const DIRECTORIES = [...MEDIA_DIRECTORIES];
 const STORAGE_KEYS = [SETTINGS_STORAGE_KEY, STOPWATCH_STORAGE_KEY];
 
 /**

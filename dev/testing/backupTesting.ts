@@ -1,0 +1,124 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+
+import { getVideo } from '@/database/videoRepository';
+import { formatRecoveryCode } from '@/domain/backup/recoveryCode';
+import { getClipFilePath } from '@/domain/video/clipPaths';
+import type { Video } from '@/domain/video/types';
+import { selectIdentity } from '@/store/backup/backupSlice';
+import { planRestore } from '@/store/restore/planRestore';
+import { restoreApi } from '@/store/restore/restoreApi';
+import { updateSettings } from '@/store/settings/settingsThunks';
+import { saveClip } from '@/store/videos/saveClip';
+
+import type { InjectedFailure } from '../fakes/FakeServer';
+import { activatePremium } from './activatePremium';
+import { createTestServices, relaunchServices } from './createTestServices';
+import { getClipPath } from './getClipPath';
+import { startTestApp, type TestApp } from './startTestApp';
+
+export const UPLOAD_ROUTE = 'PUT /backup/:id/:id';
+export const DOWNLOAD_ROUTE = 'GET /backup/:id/:id';
+
+const FOUR_CHUNK_SIZE_BYTES = 3_500_000;
+
+/** Runs the queue until it needs more than `durationMs` to continue. */
+export async function advanceQueue(durationMs = 0) {
+  await jest.advanceTimersByTimeAsync(durationMs);
+}
+
+export async function enableBackup(app: TestApp) {
+  await activatePremium(app);
+  await app.store.dispatch(updateSettings({ isBackupEnabled: true }));
+  await advanceQueue();
+}
+
+/** Starts an app with premium and with backup turned on. */
+export async function startBackupApp(services = createTestServices()) {
+  const app = await startTestApp(services);
+  await enableBackup(app);
+  return app;
+}
+
+export async function relaunchApp({ services }: TestApp) {
+  const app = await startTestApp(relaunchServices(services));
+  await advanceQueue();
+  return app;
+}
+
+/** Creates the services of a fresh install that uses the same server as `app`. */
+export function createSecondPhoneServices(app: TestApp) {
+  const services = createTestServices();
+  services.server.backend = app.services.server.backend;
+  return services;
+}
+
+/** Adds a playable clip of 3,500,000 bytes, padded by a `free` box of random bytes. */
+export async function addFourChunkVideo({ services, store }: TestApp, title = 'Heat 1') {
+  const clip = readFileSync(getClipPath('numbered/constant-30fps.mp4'));
+  const padding = randomBytes(FOUR_CHUNK_SIZE_BYTES - clip.length);
+  padding.writeUInt32BE(padding.length);
+  padding.write('free', 4);
+
+  const videoId = services.crypto.createUuid();
+  const path = getClipFilePath(videoId, 'mp4');
+  services.files.writeFile(path, Buffer.concat([clip, padding]));
+  const video = await store.dispatch(saveClip({ videoId, path, title }));
+  await advanceQueue();
+  return video;
+}
+
+/** Calls `getFailure` for each request to `route`, with the index of that request. */
+export function interceptRoute(
+  { services }: Pick<TestApp, 'services'>,
+  route: string,
+  getFailure: (requestIndex: number) => InjectedFailure | void,
+) {
+  let requestIndex = 0;
+  services.server.onRequest = (request) =>
+    request.route === route ? getFailure(requestIndex++) : undefined;
+}
+
+/** Injects `failure` into one request to `route`. */
+export function failRequest(
+  app: Pick<TestApp, 'services'>,
+  route: string,
+  requestIndex: number,
+  failure: InjectedFailure,
+) {
+  interceptRoute(app, route, (index) => (index === requestIndex ? failure : undefined));
+}
+
+/** Returns the first byte of each chunk request to `route`, in MiB. */
+export function listChunkOffsetsMiB({ services }: TestApp, route = UPLOAD_ROUTE) {
+  return services.server.requests
+    .filter((request) => request.route === route)
+    .map(({ headers }) => Number(/\d+/.exec(headers['content-range'] ?? headers.range)) / 2 ** 20);
+}
+
+export function getCredentials({ store }: TestApp) {
+  return selectIdentity(store.getState())!.current;
+}
+
+export function getRecoveryCode(app: TestApp) {
+  return formatRecoveryCode(getCredentials(app).secret);
+}
+
+/** Returns the stored and partial backups of the app's current account, by video ID. */
+export function getRemoteBackups(app: TestApp) {
+  return app.services.server.backend.accounts.get(getCredentials(app).installId)!.backups;
+}
+
+export async function getBackupState({ database }: TestApp, { id }: Video) {
+  return (await database.read((session) => getVideo(session, id))).backupState;
+}
+
+export function hashBytes(bytes: Uint8Array) {
+  return createHash('sha256').update(bytes).digest('hex');
+}
+
+export async function startRestore({ store }: TestApp, recoveryCode: string) {
+  const plan = await store.dispatch(planRestore(recoveryCode));
+  await store.dispatch(restoreApi.endpoints.startRestore.initiate(plan)).unwrap();
+  await advanceQueue();
+}
