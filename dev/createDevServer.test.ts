@@ -16,7 +16,11 @@ it.each([
   const faults = new Faults();
   faults.setActive(faultName);
 
-  const response = sendRequest(createDevServer(faults), { method: 'get', path: '/health', expectedStatus: 200 });
+  const response = sendRequest(createDevServer(faults), {
+    method: 'get',
+    path: '/health',
+    expectedStatus: 200,
+  });
 
   await expect(response).rejects.toThrow(expectedMessage);
 });

@@ -93,7 +93,8 @@ export class FakeBackend {
     const { secret }: Schemas['RegistrationRequest'] = JSON.parse(body.toString());
     const account = this.accounts.get(installId);
     if (account && account.secret !== secret) return createErrorResponse(409, 'install_id_taken');
-    if (!account) this.accounts.set(installId, { secret, accessTokens: new Set(), backups: new Map() });
+    if (!account)
+      this.accounts.set(installId, { secret, accessTokens: new Set(), backups: new Map() });
     return { status: 204 };
   }
 

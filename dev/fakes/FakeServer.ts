@@ -3,7 +3,12 @@ import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 
 import type { Server, SocketOptions } from '@/services/Server';
 
 import type { Faults } from '../Faults';
-import { createErrorResponse, FakeBackend, type FakeRequest, type FakeResponse } from './FakeBackend';
+import {
+  createErrorResponse,
+  FakeBackend,
+  type FakeRequest,
+  type FakeResponse,
+} from './FakeBackend';
 
 const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
@@ -13,28 +18,45 @@ const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
  */
 export type InjectedFailure = 'timeout' | 'lostResponse' | FakeResponse;
 
-function toFakeRequest({ method = '', url = '', params, headers, data }: InternalAxiosRequestConfig): FakeRequest {
+function toFakeRequest({
+  method = '',
+  url = '',
+  params,
+  headers,
+  data,
+}: InternalAxiosRequestConfig): FakeRequest {
   return {
     route: `${method.toUpperCase()} ${url.replace(UUID_PATTERN, ':id')}`,
     ids: url.match(UUID_PATTERN) ?? [],
     params: params ?? {},
-    headers: Object.fromEntries([...headers].map(([name, value]) => [name.toLowerCase(), String(value)])),
+    headers: Object.fromEntries(
+      [...headers].map(([name, value]) => [name.toLowerCase(), String(value)]),
+    ),
     body: Buffer.from(data ?? ''),
   };
 }
 
-function toAxiosResponse(config: InternalAxiosRequestConfig, { status, body }: FakeResponse): AxiosResponse {
+function toAxiosResponse(
+  config: InternalAxiosRequestConfig,
+  { status, body }: FakeResponse,
+): AxiosResponse {
   const bytes = Buffer.isBuffer(body) ? body : Buffer.from(JSON.stringify(body) ?? '');
-  const data = config.responseType === 'arraybuffer' ? new Uint8Array(bytes).buffer : bytes.toString();
+  const data =
+    config.responseType === 'arraybuffer' ? new Uint8Array(bytes).buffer : bytes.toString();
   return { status, statusText: '', headers: {}, data, config };
 }
 
 /** Resolves after `delayMs`, unless the request times out or is aborted first. */
-function waitForDelay({ signal, timeout = Infinity }: InternalAxiosRequestConfig, delayMs: number): Promise<void> {
+function waitForDelay(
+  { signal, timeout = Infinity }: InternalAxiosRequestConfig,
+  delayMs: number,
+): Promise<void> {
   return new Promise((resolve, reject) => {
     if (delayMs < timeout) setTimeout(resolve, delayMs);
     else setTimeout(() => reject(new AxiosError('timeout', AxiosError.ECONNABORTED)), timeout);
-    signal?.addEventListener?.('abort', () => reject(new AxiosError('canceled', AxiosError.ERR_CANCELED)));
+    signal?.addEventListener?.('abort', () =>
+      reject(new AxiosError('canceled', AxiosError.ERR_CANCELED)),
+    );
   });
 }
 

@@ -14,7 +14,13 @@ export function serializeMetadata(
     updatedAt: new Date(nowMs).toISOString(),
     slowMotionFactor,
     guideLine,
-    markers: markers.map(({ id, kind, timeMs, label, order }) => ({ id, kind, timeMs, label, order })),
+    markers: markers.map(({ id, kind, timeMs, label, order }) => ({
+      id,
+      kind,
+      timeMs,
+      label,
+      order,
+    })),
   };
 }
 

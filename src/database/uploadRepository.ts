@@ -43,7 +43,10 @@ export async function requeueStoredMetadata(session: Session): Promise<void> {
     .select({ id: videos.id })
     .from(videos)
     .where(eq(videos.backupState, 'done'));
-  await session.update(uploads).set({ sentRevision: 0 }).where(inArray(uploads.videoId, storedVideoIds));
+  await session
+    .update(uploads)
+    .set({ sentRevision: 0 })
+    .where(inArray(uploads.videoId, storedVideoIds));
 }
 
 /** The order is: metadata changes of stored clips, started uploads, then the newest clip. */
@@ -90,7 +93,10 @@ export async function markClipStored(
   videoId: string,
   remoteKey: string,
 ): Promise<void> {
-  await session.update(videos).set({ backupState: 'done', remoteKey }).where(eq(videos.id, videoId));
+  await session
+    .update(videos)
+    .set({ backupState: 'done', remoteKey })
+    .where(eq(videos.id, videoId));
 }
 
 export async function markUploadFailed(

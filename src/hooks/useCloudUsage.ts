@@ -16,7 +16,9 @@ import { useAppDispatch, useAppSelector } from './useAppStore';
 export function useCloudUsage(): CloudUsage | null {
   const dispatch = useAppDispatch();
   const credentials = useAppSelector((state) => selectIdentity(state)?.current);
-  const canConnect = useAppSelector((state) => selectIsOnline(state) && selectIsInForeground(state));
+  const canConnect = useAppSelector(
+    (state) => selectIsOnline(state) && selectIsInForeground(state),
+  );
   useFocusEffect(
     useCallback(
       () => (credentials && canConnect ? dispatch(subscribeToUsage(credentials)) : undefined),

@@ -28,15 +28,27 @@ function RecoveryCodePage({ code }: { code: string }): ReactNode {
       message="Enter this code on another phone to restore your videos. Keep a copy away from this phone: a lost code cannot be replaced."
       action={
         isRevealed ? (
-          <Button label="Copy code" icon="copy-outline" testID="copy-code" onPress={() => copyText('Recovery code', code)} />
+          <Button
+            label="Copy code"
+            icon="copy-outline"
+            testID="copy-code"
+            onPress={() => copyText('Recovery code', code)}
+          />
         ) : (
-          <Button label="Show code" icon="eye-outline" testID="show-code" onPress={() => setIsRevealed(true)} />
+          <Button
+            label="Show code"
+            icon="eye-outline"
+            testID="show-code"
+            onPress={() => setIsRevealed(true)}
+          />
         )
       }
     >
       <RecoveryCodeCard code={code} isRevealed={isRevealed} />
       <Notice kind="warning" message="Anyone with this code can download or delete your backup." />
-      {!isBackupEnabled && <Notice message="Cloud backup is off, so new videos are not being backed up." />}
+      {!isBackupEnabled && (
+        <Notice message="Cloud backup is off, so new videos are not being backed up." />
+      )}
       <AppText variant="caption" color="onSurfaceMuted">
         {BACKUP_SCOPE_MESSAGE}
       </AppText>

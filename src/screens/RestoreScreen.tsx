@@ -27,7 +27,13 @@ export function RestoreScreen(): ReactNode {
 
   function renderContent(): ReactNode {
     if (server.baseUrl === null) {
-      return <StateMessage icon="cloud-offline" title="Restore is unavailable" message={BACKUP_UNAVAILABLE_MESSAGE} />;
+      return (
+        <StateMessage
+          icon="cloud-offline"
+          title="Restore is unavailable"
+          message={BACKUP_UNAVAILABLE_MESSAGE}
+        />
+      );
     }
     if (error) return <ErrorState title="Restore could not open" error={error} onRetry={refetch} />;
     if (!downloads) return <LoadingState />;

@@ -6,9 +6,9 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { selectSettings } from '@/store/settings/settingsSlice';
 import type { ColorToken } from '@/theme';
 
-import { Icon, type IconName } from '../ui/Icon';
 import { RetryBadge } from './RetryBadge';
 import { TransferRing } from './TransferRing';
+import { Icon, type IconName } from '../ui/Icon';
 
 type StateIconProps = { label: string; icon: IconName; color: ColorToken };
 
@@ -20,7 +20,11 @@ function StateIcon({ label, icon, color }: StateIconProps): ReactNode {
   );
 }
 
-export function BackupBadge({ video }: { video: Pick<Video, 'id' | 'title' | 'backupState'> }): ReactNode {
+export function BackupBadge({
+  video,
+}: {
+  video: Pick<Video, 'id' | 'title' | 'backupState'>;
+}): ReactNode {
   const isBackupEnabled = useAppSelector((state) => selectSettings(state).isBackupEnabled);
   // An unfinished upload keeps its state while backup is off, so that deleting the video also
   // deletes its partial copy.
@@ -30,7 +34,9 @@ export function BackupBadge({ video }: { video: Pick<Video, 'id' | 'title' | 'ba
     case 'none':
       return null;
     case 'pending':
-      return <StateIcon label="Backup pending" icon="cloud-upload-outline" color="onSurfaceMuted" />;
+      return (
+        <StateIcon label="Backup pending" icon="cloud-upload-outline" color="onSurfaceMuted" />
+      );
     case 'uploading':
       return <TransferRing videoId={video.id} label="Backing up" />;
     case 'done':

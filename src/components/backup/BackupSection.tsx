@@ -10,12 +10,6 @@ import { selectUploadPauseReason } from '@/store/backup/pauseReasons';
 import { updateSettings } from '@/store/settings/settingsThunks';
 import { spacing } from '@/theme';
 
-import { AppText } from '../ui/AppText';
-import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
-import { Notice } from '../ui/Notice';
-import { SectionLabel } from '../ui/SectionLabel';
-import { SwitchRow } from '../ui/SwitchRow';
 import {
   BACKUP_SCOPE_MESSAGE,
   BACKUP_UNAVAILABLE_MESSAGE,
@@ -25,6 +19,12 @@ import {
 import { CloudUsageRow } from './CloudUsageRow';
 import { RestoreRow } from './RestoreRow';
 import { WifiOnlyRow } from './WifiOnlyRow';
+import { AppText } from '../ui/AppText';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { SectionLabel } from '../ui/SectionLabel';
+import { SwitchRow } from '../ui/SwitchRow';
 
 function BackupControls(): ReactNode {
   const dispatch = useAppDispatch();
@@ -47,7 +47,9 @@ function BackupControls(): ReactNode {
         <SwitchRow
           icon="cloud-outline"
           title="Cloud backup"
-          description={isEnabled && summary ? describeBackupSummary(summary, pauseReason) : undefined}
+          description={
+            isEnabled && summary ? describeBackupSummary(summary, pauseReason) : undefined
+          }
           testID="backup-enabled"
           isOn={isEnabled}
           onChange={changeBackup}
@@ -89,7 +91,11 @@ export function BackupSection(): ReactNode {
   return (
     <>
       <SectionLabel>Backup</SectionLabel>
-      {server.baseUrl === null ? <Notice message={BACKUP_UNAVAILABLE_MESSAGE} /> : <BackupControls />}
+      {server.baseUrl === null ? (
+        <Notice message={BACKUP_UNAVAILABLE_MESSAGE} />
+      ) : (
+        <BackupControls />
+      )}
     </>
   );
 }

@@ -14,7 +14,9 @@ export function CloudUsageRow(): ReactNode {
     <ListRow
       icon="server-outline"
       title="Cloud storage"
-      value={usage ? `${formatBytes(usage.usedBytes)} of ${formatBytes(usage.quotaBytes)}` : placeholder}
+      value={
+        usage ? `${formatBytes(usage.usedBytes)} of ${formatBytes(usage.quotaBytes)}` : placeholder
+      }
       testID="cloud-usage"
     />
   );

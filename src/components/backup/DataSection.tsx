@@ -10,11 +10,11 @@ import { deleteAllData } from '@/store/dataDeletion/deleteAllData';
 import { showErrorToast } from '@/store/toastSlice';
 import { spacing } from '@/theme';
 
+import { DeletionNotice } from './DeletionNotice';
 import { Icon } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SectionLabel } from '../ui/SectionLabel';
-import { DeletionNotice } from './DeletionNotice';
 
 export function DataSection(): ReactNode {
   const dispatch = useAppDispatch();

@@ -41,7 +41,11 @@ export function DeletionNotice({ onRetry }: { onRetry(): void }): ReactNode {
       return (
         <Notice
           kind="success"
-          message={hasServer ? 'Deleted from this phone. Cloud deletion is confirmed.' : 'Deleted from this phone.'}
+          message={
+            hasServer
+              ? 'Deleted from this phone. Cloud deletion is confirmed.'
+              : 'Deleted from this phone.'
+          }
           action={{ label: 'OK', onPress: dismissNotice }}
         />
       );

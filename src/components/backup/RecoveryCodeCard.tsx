@@ -6,7 +6,13 @@ import { spacing } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 
-export function RecoveryCodeCard({ code, isRevealed }: { code: string; isRevealed: boolean }): ReactNode {
+export function RecoveryCodeCard({
+  code,
+  isRevealed,
+}: {
+  code: string;
+  isRevealed: boolean;
+}): ReactNode {
   const groups = code.split('-');
   // With the spaces, a screen reader spells each group instead of pronouncing it.
   const spelledCode = groups.map((group) => [...group].join(' ')).join(', ');

@@ -10,13 +10,13 @@ import { selectIdentity } from '@/store/backup/backupSlice';
 import { planRestore } from '@/store/restore/planRestore';
 import { textVariants } from '@/theme';
 
+import { BACKUP_SCOPE_MESSAGE } from './backupMessages';
+import { BackupPage } from './BackupPage';
 import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { TextField } from '../ui/TextField';
-import { BACKUP_SCOPE_MESSAGE } from './backupMessages';
-import { BackupPage } from './BackupPage';
-import { Button } from '../ui/Button';
 
 type RecoveryCodeFormProps = {
   code: string;
@@ -44,7 +44,12 @@ export function RecoveryCodeForm({ code, onChangeCode, onPlan }: RecoveryCodeFor
       title="Bring your videos back"
       message="Enter the recovery code from Settings on the phone that made the backup. You don’t need Premium."
       action={
-        <Button label="Find my videos" isLoading={isSearching} testID="find-backups" onPress={() => findBackups(code)} />
+        <Button
+          label="Find my videos"
+          isLoading={isSearching}
+          testID="find-backups"
+          onPress={() => findBackups(code)}
+        />
       }
     >
       <TextField

@@ -9,13 +9,19 @@ import { selectInstallId } from '@/store/backup/backupSlice';
 import { useStartRestoreMutation } from '@/store/restore/restoreApi';
 import { showToast } from '@/store/toastSlice';
 
+import { BackupList } from './BackupList';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { StateMessage } from '../ui/StateMessage';
-import { BackupList } from './BackupList';
 
-export function RestorePreview({ plan, onCancel }: { plan: RestorePlan; onCancel(): void }): ReactNode {
+export function RestorePreview({
+  plan,
+  onCancel,
+}: {
+  plan: RestorePlan;
+  onCancel(): void;
+}): ReactNode {
   const { credentials, missingBackups, presentBackups, shortfallBytes } = plan;
   const dispatch = useAppDispatch();
   const goBack = useGoBack('/settings');
@@ -75,7 +81,11 @@ export function RestorePreview({ plan, onCancel }: { plan: RestorePlan; onCancel
         <Button label="Done" onPress={goBack} />
       ) : (
         <Button
-          label={hasDownloads ? `Restore ${formatCount(missingBackups.length, 'video')}` : 'Use this backup'}
+          label={
+            hasDownloads
+              ? `Restore ${formatCount(missingBackups.length, 'video')}`
+              : 'Use this backup'
+          }
           isLoading={isStarting}
           testID="start-restore"
           onPress={() => applyPlan()}

@@ -9,12 +9,12 @@ import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { selectTransfer } from '@/store/backup/backupSlice';
 import { useCloseRestoreMutation, useRetryDownloadsMutation } from '@/store/restore/restoreApi';
 
-import { Button } from '../ui/Button';
-import type { ListRowProps } from '../ui/ListRow';
 import { BackupList } from './BackupList';
 import { FAILURE_MESSAGES } from './backupMessages';
 import { RestoreStatus } from './RestoreStatus';
 import { TransferRing } from './TransferRing';
+import { Button } from '../ui/Button';
+import type { ListRowProps } from '../ui/ListRow';
 
 export function RestoreProgress({ downloads }: { downloads: readonly Download[] }): ReactNode {
   const dialogs = useDialogs();
@@ -42,15 +42,25 @@ export function RestoreProgress({ downloads }: { downloads: readonly Download[] 
   function getRowProps({ videoId, isDone, failureReason }: Download): Partial<ListRowProps> {
     if (isDone) return { value: 'Restored' };
     if (failureReason) {
-      return { icon: 'alert-circle-outline', color: 'error', description: FAILURE_MESSAGES[failureReason] };
+      return {
+        icon: 'alert-circle-outline',
+        color: 'error',
+        description: FAILURE_MESSAGES[failureReason],
+      };
     }
     if (videoId !== activeVideoId) return { value: 'Waiting' };
     return { trailing: <TransferRing videoId={videoId} label="Downloading" /> };
   }
 
   return (
-    <BackupList backups={downloads} getRowProps={getRowProps} header={<RestoreStatus downloads={downloads} />}>
-      {failedCount > 0 && <Button label="Retry" testID="retry-restore" onPress={() => retryDownloads()} />}
+    <BackupList
+      backups={downloads}
+      getRowProps={getRowProps}
+      header={<RestoreStatus downloads={downloads} />}
+    >
+      {failedCount > 0 && (
+        <Button label="Retry" testID="retry-restore" onPress={() => retryDownloads()} />
+      )}
       <Button
         label={isRunning ? 'Stop restoring' : 'Show my videos'}
         variant={isRunning || failedCount > 0 ? 'secondary' : 'primary'}

@@ -10,12 +10,12 @@ import { selectTransfer } from '@/store/backup/backupSlice';
 import { selectDownloadPauseReason } from '@/store/backup/pauseReasons';
 import { spacing } from '@/theme';
 
+import { PAUSE_MESSAGES } from './backupMessages';
+import { WifiOnlyRow } from './WifiOnlyRow';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
 import { ProgressRing } from '../ui/ProgressRing';
-import { PAUSE_MESSAGES } from './backupMessages';
-import { WifiOnlyRow } from './WifiOnlyRow';
 
 /** The overall progress of a restore, and what it waits for. */
 export function RestoreStatus({ downloads }: { downloads: readonly Download[] }): ReactNode {
@@ -28,7 +28,8 @@ export function RestoreStatus({ downloads }: { downloads: readonly Download[] })
   useKeepAwake(pendingCount > 0 && pauseReason === null);
 
   function getTitle(): string {
-    if (pendingCount > 0) return pauseReason ? PAUSE_MESSAGES[pauseReason] : 'Restoring your videos';
+    if (pendingCount > 0)
+      return pauseReason ? PAUSE_MESSAGES[pauseReason] : 'Restoring your videos';
     if (failedCount > 0) return `${formatCount(failedCount, 'video')} not restored`;
     return `${formatCount(doneCount, 'video')} restored`;
   }
@@ -36,11 +37,17 @@ export function RestoreStatus({ downloads }: { downloads: readonly Download[] })
   return (
     <>
       <View style={styles.status}>
-        <ProgressRing size={132} progress={transferredBytes / totalBytes} color={isComplete ? 'success' : 'accent'}>
+        <ProgressRing
+          size={132}
+          progress={transferredBytes / totalBytes}
+          color={isComplete ? 'success' : 'accent'}
+        >
           {isComplete ? (
             <Icon name="checkmark" size={56} color="success" />
           ) : (
-            <AppText variant="titleLarge">{Math.floor((100 * transferredBytes) / totalBytes)}%</AppText>
+            <AppText variant="titleLarge">
+              {Math.floor((100 * transferredBytes) / totalBytes)}%
+            </AppText>
           )}
         </ProgressRing>
         <AppText role="heading" aria-live="polite" variant="title" style={styles.title}>

@@ -8,10 +8,10 @@ import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useGetBackupSummaryQuery, useRetryUploadsMutation } from '@/store/backup/backupApi';
 import { sizes } from '@/theme';
 
+import { FAILURE_MESSAGES } from './backupMessages';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
-import { FAILURE_MESSAGES } from './backupMessages';
 
 /** Retries a failed upload. If a retry alone is unlikely to succeed, it first says why. */
 export function RetryBadge({ video }: { video: Pick<Video, 'id' | 'title'> }): ReactNode {

@@ -45,5 +45,7 @@ export function describeBackupSummary(
 /** Names each distinct reason once. */
 export function describeFailures(failures: BackupSummary['failures']): string {
   const messages = new Set(failures.map(({ reason }) => FAILURE_MESSAGES[reason]));
-  return [`${formatCount(failures.length, 'video')} could not be backed up.`, ...messages].join(' ');
+  return [`${formatCount(failures.length, 'video')} could not be backed up.`, ...messages].join(
+    ' ',
+  );
 }

@@ -50,7 +50,11 @@ export function listLiveAccounts({ current, former }: Identity): Credentials[] {
 }
 
 export function adoptAccount(identity: Identity, account: Credentials): Identity {
-  return { ...identity, current: account, former: omitAccount(listLiveAccounts(identity), account) };
+  return {
+    ...identity,
+    current: account,
+    former: omitAccount(listLiveAccounts(identity), account),
+  };
 }
 
 /** Drops the credentials of an account that the server has deleted. */
@@ -73,7 +77,10 @@ export function startWipe(identity: Identity, newAccount: Credentials): Identity
 }
 
 /** A build without a server has uploaded nothing, so it has no confirmation to wait for. */
-export function getDeletionStatus({ wipeState, pendingDeletion }: Identity, hasServer: boolean): DeletionStatus {
+export function getDeletionStatus(
+  { wipeState, pendingDeletion }: Identity,
+  hasServer: boolean,
+): DeletionStatus {
   if (wipeState === 'started') return 'wiping';
   if (wipeState === 'failed') return 'failed';
   if (hasServer && pendingDeletion.length > 0) return 'pending';

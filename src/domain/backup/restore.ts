@@ -1,6 +1,6 @@
-import { calculateRecordableBytes } from '../recording/storage';
 import type { Credentials } from './identity';
 import type { Download, RemoteBackup, TransferProgress } from './types';
+import { calculateRecordableBytes } from '../recording/storage';
 
 /** What a recovery code gives access to. Both lists are newest first. */
 export type RestorePlan = {

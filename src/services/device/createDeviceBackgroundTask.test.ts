@@ -21,7 +21,11 @@ it.each([
   defineBackgroundTask(runTask);
   const [[taskName, executeTask]] = jest.mocked(defineTask).mock.calls;
 
-  const result = await executeTask({ data: {}, error: null, executionInfo: { taskName, eventId: '1' } });
+  const result = await executeTask({
+    data: {},
+    error: null,
+    executionInfo: { taskName, eventId: '1' },
+  });
 
   expect(result).toBe(expectedResult);
 });
@@ -32,7 +36,9 @@ it('registers the task once', async () => {
   await task.setScheduled(true);
   await task.setScheduled(true);
 
-  expect(jest.mocked(registerTaskAsync).mock.calls).toEqual([['backup-queue', { minimumInterval: 15 }]]);
+  expect(jest.mocked(registerTaskAsync).mock.calls).toEqual([
+    ['backup-queue', { minimumInterval: 15 }],
+  ]);
 });
 
 it('unregisters a task that an earlier launch registered', async () => {

@@ -25,7 +25,8 @@ export function createDeviceBackgroundTask(): BackgroundTask {
   return {
     async setScheduled(isScheduled) {
       if (isScheduled === lastIsScheduled) return;
-      if (isScheduled) await registerTaskAsync(TASK_NAME, { minimumInterval: MIN_INTERVAL_MINUTES });
+      if (isScheduled)
+        await registerTaskAsync(TASK_NAME, { minimumInterval: MIN_INTERVAL_MINUTES });
       else await unregisterTaskAsync(TASK_NAME);
       lastIsScheduled = isScheduled;
     },

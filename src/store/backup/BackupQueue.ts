@@ -103,7 +103,8 @@ const queuesByContext = new WeakMap<StoreContext, BackupQueue>();
 /** Returns the store's queue. */
 export function getBackupQueue(): AppThunk<BackupQueue> {
   return (dispatch, getState, context) => {
-    const queue = queuesByContext.get(context) ?? new BackupQueue({ ...context, dispatch, getState });
+    const queue =
+      queuesByContext.get(context) ?? new BackupQueue({ ...context, dispatch, getState });
     queuesByContext.set(context, queue);
     return queue;
   };

@@ -44,7 +44,8 @@ export const backupSlice = createSlice({
   selectors: {
     selectIdentity: (state) => state.identity,
     selectInstallId: (state) => state.identity?.current.installId ?? null,
-    selectDeletionStatus: (state, hasServer: boolean) => (state.identity ? getDeletionStatus(state.identity, hasServer) : 'none'),
+    selectDeletionStatus: (state, hasServer: boolean) =>
+      state.identity ? getDeletionStatus(state.identity, hasServer) : 'none',
     selectIsOnline: (state) => state.networkStatus !== 'offline',
     selectIsInForeground: (state) => state.isInForeground,
     selectTransfer: (state) => state.transfer,

@@ -3,7 +3,6 @@ import { isFulfilled, type UnknownAction } from '@reduxjs/toolkit';
 import { addAppListener } from '../addAppListener';
 import { databaseApi } from '../databaseApi';
 import type { AppThunk, RootState } from '../types';
-import { videosApi } from '../videos/videosApi';
 import { getBackupQueue } from './BackupQueue';
 import { selectIsInForeground } from './backupSlice';
 import {
@@ -11,8 +10,13 @@ import {
   selectDownloadPauseReason,
   selectUploadPauseReason,
 } from './pauseReasons';
+import { videosApi } from '../videos/videosApi';
 
-const CONDITION_SELECTORS = [selectUploadPauseReason, selectDownloadPauseReason, selectIsInForeground];
+const CONDITION_SELECTORS = [
+  selectUploadPauseReason,
+  selectDownloadPauseReason,
+  selectIsInForeground,
+];
 
 function isDatabaseWrite(action: UnknownAction): boolean {
   if (databaseApi.util.invalidateTags.match(action)) return true;

@@ -1,4 +1,12 @@
-import { addFourChunkVideo, advanceQueue, getBackupState, interceptRoute, listChunkOffsetsMiB, startBackupApp, UPLOAD_ROUTE } from '@dev/testing/backupTesting';
+import {
+  addFourChunkVideo,
+  advanceQueue,
+  getBackupState,
+  interceptRoute,
+  listChunkOffsetsMiB,
+  startBackupApp,
+  UPLOAD_ROUTE,
+} from '@dev/testing/backupTesting';
 import type { TestApp } from '@dev/testing/startTestApp';
 
 import { beginTimingActivity, endTimingActivity } from '../activitySlice';
@@ -8,11 +16,30 @@ import { readClocks } from '../stopwatch/readClocks';
 import { startRun, stopRun } from '../stopwatch/stopwatchSlice';
 
 const CONDITIONS: [string, (app: TestApp, isActive: boolean) => unknown][] = [
-  ['the connection is cellular', ({ services }, isActive) => services.faults.setActive('cellular', isActive)],
-  ['a timing screen is open', ({ store }, isActive) => store.dispatch(isActive ? beginTimingActivity() : endTimingActivity())],
-  ['the stopwatch runs', ({ services, store }, isActive) => { const now = readClocks(services.clock); store.dispatch(isActive ? startRun(now, 'run-1') : stopRun(now)); }],
-  ['backup is off', ({ store }, isActive) => store.dispatch(updateSettings({ isBackupEnabled: !isActive }))],
-  ['premium is inactive', ({ store }, isActive) => store.dispatch(storeEntitlement({ premium: !isActive, expiresAt: null }))],
+  [
+    'the connection is cellular',
+    ({ services }, isActive) => services.faults.setActive('cellular', isActive),
+  ],
+  [
+    'a timing screen is open',
+    ({ store }, isActive) => store.dispatch(isActive ? beginTimingActivity() : endTimingActivity()),
+  ],
+  [
+    'the stopwatch runs',
+    ({ services, store }, isActive) => {
+      const now = readClocks(services.clock);
+      store.dispatch(isActive ? startRun(now, 'run-1') : stopRun(now));
+    },
+  ],
+  [
+    'backup is off',
+    ({ store }, isActive) => store.dispatch(updateSettings({ isBackupEnabled: !isActive })),
+  ],
+  [
+    'premium is inactive',
+    ({ store }, isActive) =>
+      store.dispatch(storeEntitlement({ premium: !isActive, expiresAt: null })),
+  ],
 ];
 
 it.each(CONDITIONS)('pauses between chunks while %s', async (_description, setCondition) => {

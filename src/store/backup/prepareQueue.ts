@@ -6,7 +6,11 @@ import { invalidateVideos } from './invalidateVideos';
 import type { QueueContext } from './QueueContext';
 
 /** While backup is on, queues the new videos and any upload that the end of a process cut off. */
-export async function enqueueNewVideos({ database, dispatch, getState }: QueueContext): Promise<void> {
+export async function enqueueNewVideos({
+  database,
+  dispatch,
+  getState,
+}: QueueContext): Promise<void> {
   if (!getState().settings.isBackupEnabled) return;
   const changedCount = await database.write((session) =>
     changeBackupState(session, { from: ['none', 'uploading'], to: 'pending' }),

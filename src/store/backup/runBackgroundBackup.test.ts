@@ -1,10 +1,15 @@
-import { addFourChunkVideo, advanceQueue, getBackupState, startBackupApp } from '@dev/testing/backupTesting';
+import {
+  addFourChunkVideo,
+  advanceQueue,
+  getBackupState,
+  startBackupApp,
+} from '@dev/testing/backupTesting';
 import { relaunchServices } from '@dev/testing/createTestServices';
 import { startTestApp } from '@dev/testing/startTestApp';
 
+import { runBackgroundBackup } from './runBackgroundBackup';
 import { deleteAllData } from '../dataDeletion/deleteAllData';
 import { updateSettings } from '../settings/settingsThunks';
-import { runBackgroundBackup } from './runBackgroundBackup';
 
 it('uploads the pending clips before it resolves, in a launch without UI', async () => {
   const app = await startBackupApp();

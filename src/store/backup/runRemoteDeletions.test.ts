@@ -1,6 +1,15 @@
 import type { Video } from '@/domain/video/types';
 import { addTestVideo } from '@dev/testing/addTestVideo';
-import { addFourChunkVideo, advanceQueue, getRemoteBackups, interceptRoute, listChunkOffsetsMiB, relaunchApp, startBackupApp, UPLOAD_ROUTE } from '@dev/testing/backupTesting';
+import {
+  addFourChunkVideo,
+  advanceQueue,
+  getRemoteBackups,
+  interceptRoute,
+  listChunkOffsetsMiB,
+  relaunchApp,
+  startBackupApp,
+  UPLOAD_ROUTE,
+} from '@dev/testing/backupTesting';
 import type { TestApp } from '@dev/testing/startTestApp';
 
 import { storeEntitlement } from '../entitlement/entitlementThunks';
@@ -64,15 +73,18 @@ it('retries a deletion until the server recovers', async () => {
 it.each([
   ['first', addFourChunkVideo],
   ['only', (app: TestApp) => addTestVideo(app, 'numbered/constant-30fps.mp4')],
-])('leaves no copy of a video deleted while its %s chunk is in flight', async (_position, addVideo) => {
-  const app = await startBackupApp();
-  app.services.server.delayMs = 100;
-  const video = await addVideo(app);
-  await advanceQueue(250);
+])(
+  'leaves no copy of a video deleted while its %s chunk is in flight',
+  async (_position, addVideo) => {
+    const app = await startBackupApp();
+    app.services.server.delayMs = 100;
+    const video = await addVideo(app);
+    await advanceQueue(250);
 
-  await deleteVideo(app, video);
-  await advanceQueue(1000);
+    await deleteVideo(app, video);
+    await advanceQueue(1000);
 
-  expect(listChunkOffsetsMiB(app)).toEqual([0]);
-  expect(getRemoteBackups(app).size).toBe(0);
-});
+    expect(listChunkOffsetsMiB(app)).toEqual([0]);
+    expect(getRemoteBackups(app).size).toBe(0);
+  },
+);

@@ -2,8 +2,8 @@ import { ignoreUnknownAccount } from '@/api/ApiError';
 import { listRemoteDeletions, removeRemoteDeletions } from '@/database/backupRepository';
 import { type Credentials, listLiveAccounts, removeAccount } from '@/domain/backup/identity';
 
-import { updateIdentity } from '../identity/identityThunks';
 import type { QueueContext } from './QueueContext';
+import { updateIdentity } from '../identity/identityThunks';
 
 /** Keeps the credentials until the server confirms the deletion. */
 export async function deleteAccount(

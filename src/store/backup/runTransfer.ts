@@ -2,7 +2,6 @@ import { findNextDownload } from '@/database/downloadRepository';
 import { findNextUpload } from '@/database/uploadRepository';
 import { CHUNK_SIZE_BYTES, isRetryable, MAX_RETRY_COUNT } from '@/domain/backup/transfer';
 
-import { createDownloadTransfer } from '../restore/createDownloadTransfer';
 import type { Backoff } from './Backoff';
 import { setTransfer } from './backupSlice';
 import { createUploadTransfer } from './createUploadTransfer';
@@ -15,6 +14,7 @@ import {
 } from './pauseReasons';
 import type { QueueContext } from './QueueContext';
 import type { RunChunkLoop, Transfer } from './Transfer';
+import { createDownloadTransfer } from '../restore/createDownloadTransfer';
 
 /** Downloads come first, because the user is waiting for a restore. */
 export async function findNextTransfer(context: QueueContext): Promise<Transfer | null> {

@@ -1,4 +1,9 @@
-import { addFourChunkVideo, advanceQueue, getCredentials, startBackupApp } from '@dev/testing/backupTesting';
+import {
+  addFourChunkVideo,
+  advanceQueue,
+  getCredentials,
+  startBackupApp,
+} from '@dev/testing/backupTesting';
 
 import { selectUsage } from './backupSlice';
 import { subscribeToUsage } from './subscribeToUsage';
@@ -15,7 +20,10 @@ it('updates the usage from the events', async () => {
 
   await addFourChunkVideo(app);
 
-  expect(selectUsage(app.store.getState())).toEqual({ usedBytes: 3_500_000, quotaBytes: 50_000_000_000 });
+  expect(selectUsage(app.store.getState())).toEqual({
+    usedBytes: 3_500_000,
+    quotaBytes: 50_000_000_000,
+  });
 });
 
 it('reconnects after the server closes the socket', async () => {

@@ -2,7 +2,18 @@ import { CHUNK_TIMEOUT_MS } from '@/api/AccountClient';
 import { getBackupSummary } from '@/database/uploadRepository';
 import { createErrorResponse } from '@dev/fakes/FakeBackend';
 import { addTestVideo } from '@dev/testing/addTestVideo';
-import { addFourChunkVideo, advanceQueue, enableBackup, failRequest, getBackupState, interceptRoute, listChunkOffsetsMiB, relaunchApp, startBackupApp, UPLOAD_ROUTE } from '@dev/testing/backupTesting';
+import {
+  addFourChunkVideo,
+  advanceQueue,
+  enableBackup,
+  failRequest,
+  getBackupState,
+  interceptRoute,
+  listChunkOffsetsMiB,
+  relaunchApp,
+  startBackupApp,
+  UPLOAD_ROUTE,
+} from '@dev/testing/backupTesting';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
 import { backupApi } from './backupApi';

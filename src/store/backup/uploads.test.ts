@@ -1,12 +1,25 @@
-import { addTestVideo } from '@dev/testing/addTestVideo';
-import { addFourChunkVideo, advanceQueue, enableBackup, failRequest, getBackupState, getRemoteBackups, hashBytes, interceptRoute, listChunkOffsetsMiB, relaunchApp, startBackupApp, UPLOAD_ROUTE } from '@dev/testing/backupTesting';
 import { activatePremium } from '@dev/testing/activatePremium';
+import { addTestVideo } from '@dev/testing/addTestVideo';
+import {
+  addFourChunkVideo,
+  advanceQueue,
+  enableBackup,
+  failRequest,
+  getBackupState,
+  getRemoteBackups,
+  interceptRoute,
+  listChunkOffsetsMiB,
+  relaunchApp,
+  startBackupApp,
+  UPLOAD_ROUTE,
+} from '@dev/testing/backupTesting';
+import { hashBytes } from '@dev/testing/hashBytes';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
-import { markersApi } from '../markers/markersApi';
-import { videosApi } from '../videos/videosApi';
 import { selectTransfer } from './backupSlice';
 import { runBackgroundBackup } from './runBackgroundBackup';
+import { markersApi } from '../markers/markersApi';
+import { videosApi } from '../videos/videosApi';
 
 function renameVideo({ store }: TestApp, videoId: string, title: string) {
   return store.dispatch(videosApi.endpoints.updateVideo.initiate({ videoId, changes: { title } }));
@@ -68,7 +81,11 @@ it('reports the state and the offset of a running upload', async () => {
   const video = await addFourChunkVideo(app);
 
   expect(await getBackupState(app, video)).toBe('uploading');
-  expect(selectTransfer(app.store.getState())).toEqual({ videoId: video.id, offset: 2_097_152, sizeBytes: 3_500_000 });
+  expect(selectTransfer(app.store.getState())).toEqual({
+    videoId: video.id,
+    offset: 2_097_152,
+    sizeBytes: 3_500_000,
+  });
 });
 
 it('continues with a new token when one expires during an upload', async () => {
@@ -88,7 +105,9 @@ it('sends later title and marker changes without sending the clip again', async 
   const { id: videoId } = await addFourChunkVideo(app);
 
   await renameVideo(app, videoId, 'نهائي 🏁');
-  await app.store.dispatch(markersApi.endpoints.addMarker.initiate({ videoId, kind: 'start', timeMs: 1000 }));
+  await app.store.dispatch(
+    markersApi.endpoints.addMarker.initiate({ videoId, kind: 'start', timeMs: 1000 }),
+  );
   await advanceQueue();
 
   expect(getRemoteBackups(app).get(videoId)?.metadata).toMatchObject({

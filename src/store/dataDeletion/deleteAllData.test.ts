@@ -5,16 +5,26 @@ import path from 'node:path';
 import { listVideoSummaries } from '@/database/videoRepository';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
 import { addTestSheet } from '@dev/testing/addTestSheet';
-import { addFourChunkVideo, advanceQueue, failRequest, getCredentials, getRecoveryCode, listChunkOffsetsMiB, relaunchApp, startBackupApp, UPLOAD_ROUTE } from '@dev/testing/backupTesting';
+import {
+  addFourChunkVideo,
+  advanceQueue,
+  failRequest,
+  getCredentials,
+  getRecoveryCode,
+  listChunkOffsetsMiB,
+  relaunchApp,
+  startBackupApp,
+  UPLOAD_ROUTE,
+} from '@dev/testing/backupTesting';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
+import { deleteAllData } from './deleteAllData';
 import { selectDeletionStatus } from '../backup/backupSlice';
 import { selectPremiumStatus } from '../entitlement/entitlementSlice';
 import { planRestore } from '../restore/planRestore';
 import { readClocks } from '../stopwatch/readClocks';
 import { startRun } from '../stopwatch/stopwatchSlice';
-import { deleteAllData } from './deleteAllData';
 
 const ATHLETE_NAME = 'Maya Okonkwo';
 
@@ -57,7 +67,9 @@ describe('the local wipe', () => {
   it('leaves no readable remains in the database and WAL files', async () => {
     const directory = mkdtempSync(path.join(tmpdir(), 'splitframe-'));
     const listFilesWithName = () =>
-      readdirSync(directory).filter((fileName) => readFileSync(path.join(directory, fileName)).includes(ATHLETE_NAME));
+      readdirSync(directory).filter((fileName) =>
+        readFileSync(path.join(directory, fileName)).includes(ATHLETE_NAME),
+      );
     const services = createTestServices({ databasePath: path.join(directory, 'app.db') });
     try {
       const app = await startAppWithData(services);

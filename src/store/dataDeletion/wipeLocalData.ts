@@ -7,7 +7,6 @@ import { STOPWATCH_STORAGE_KEY } from '../stopwatch/initializeStopwatch';
 import type { AppThunk } from '../types';
 import { emptyDirectory } from '../videos/emptyDirectory';
 
-const DIRECTORIES = [...MEDIA_DIRECTORIES];
 const STORAGE_KEYS = [SETTINGS_STORAGE_KEY, STOPWATCH_STORAGE_KEY];
 
 /**
@@ -17,7 +16,7 @@ const STORAGE_KEYS = [SETTINGS_STORAGE_KEY, STOPWATCH_STORAGE_KEY];
 export function wipeLocalData(): AppThunk {
   return async (dispatch, _getState, { database, services }) => {
     const fileResults = await Promise.allSettled([
-      ...DIRECTORIES.map((directory) => emptyDirectory(services.files, directory)),
+      ...MEDIA_DIRECTORIES.map((directory) => emptyDirectory(services.files, directory)),
       services.thumbnails.clearCache(),
       services.videoPicker.clearCache(),
     ]);

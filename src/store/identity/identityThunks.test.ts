@@ -1,5 +1,11 @@
 import { addTestVideo } from '@dev/testing/addTestVideo';
-import { advanceQueue, getCredentials, getRemoteBackups, relaunchApp, startBackupApp } from '@dev/testing/backupTesting';
+import {
+  advanceQueue,
+  getCredentials,
+  getRemoteBackups,
+  relaunchApp,
+  startBackupApp,
+} from '@dev/testing/backupTesting';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { startTestApp } from '@dev/testing/startTestApp';
 
@@ -17,7 +23,9 @@ it('derives the install ID from the secret, as every issued recovery code requir
 it('keeps only the install ID outside the secure storage', async () => {
   const app = await startTestApp();
 
-  expect([...app.services.keyValueStorage.values]).toEqual([['installId', getCredentials(app).installId]]);
+  expect([...app.services.keyValueStorage.values]).toEqual([
+    ['installId', getCredentials(app).installId],
+  ]);
 });
 
 it('keeps the credentials across a relaunch', async () => {

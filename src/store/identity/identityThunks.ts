@@ -55,5 +55,6 @@ export function loadIdentity(): AppThunk<Promise<Identity>> {
 export function updateIdentity(
   getNextIdentity: (identity: Identity) => Identity,
 ): AppThunk<Promise<Identity>> {
-  return async (dispatch) => dispatch(saveIdentity(getNextIdentity(await dispatch(loadIdentity()))));
+  return async (dispatch) =>
+    dispatch(saveIdentity(getNextIdentity(await dispatch(loadIdentity()))));
 }

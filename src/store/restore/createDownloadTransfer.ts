@@ -5,11 +5,11 @@ import { TransferError } from '@/domain/backup/transfer';
 import type { RemoteBackup } from '@/domain/backup/types';
 import { getDownloadFilePath } from '@/domain/video/clipPaths';
 
+import { hasLocalClip } from './hasLocalClip';
+import { saveDownloadedClip } from './saveDownloadedClip';
 import { selectDownloadPauseReason } from '../backup/pauseReasons';
 import type { QueueContext } from '../backup/QueueContext';
 import type { RunChunkLoop, Transfer } from '../backup/Transfer';
-import { hasLocalClip } from './hasLocalClip';
-import { saveDownloadedClip } from './saveDownloadedClip';
 
 /** Appends one chunk to the partial file, provided that the rest of the clip fits on the phone. */
 async function downloadChunk(
@@ -23,8 +23,11 @@ async function downloadChunk(
     throw new TransferError('storageFull', `videoId ${videoId} needs ${shortfallBytes} more bytes`);
   }
   const bytes = await client.downloadRange(videoId, offset, endOffset).catch((error: unknown) => {
-    const isDeleted = hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_credentials');
-    throw isDeleted ? new TransferError('missingBackup', `videoId ${videoId} is not stored`) : error;
+    const isDeleted =
+      hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_credentials');
+    throw isDeleted
+      ? new TransferError('missingBackup', `videoId ${videoId} is not stored`)
+      : error;
   });
   await files.appendBytes(getDownloadFilePath(videoId), bytes);
   return endOffset;

@@ -1,5 +1,17 @@
 import { deleteVideoRow } from '@/database/videoRepository';
-import { addFourChunkVideo, advanceQueue, createSecondPhoneServices, failRequest, getCredentials, getRecoveryCode, getRemoteBackups, relaunchApp, startBackupApp, startRestore, UPLOAD_ROUTE } from '@dev/testing/backupTesting';
+import {
+  addFourChunkVideo,
+  advanceQueue,
+  createSecondPhoneServices,
+  failRequest,
+  getCredentials,
+  getRecoveryCode,
+  getRemoteBackups,
+  relaunchApp,
+  startBackupApp,
+  startRestore,
+  UPLOAD_ROUTE,
+} from '@dev/testing/backupTesting';
 
 import { deleteAllData } from '../dataDeletion/deleteAllData';
 import { updateSettings } from '../settings/settingsThunks';

@@ -4,14 +4,28 @@ import { getVideo, listVideoSummaries } from '@/database/videoRepository';
 import { DOWNLOAD_DIRECTORY } from '@/domain/video/clipPaths';
 import type { Video, VideoChanges } from '@/domain/video/types';
 import { addTestVideo } from '@dev/testing/addTestVideo';
-import { addFourChunkVideo, advanceQueue, createSecondPhoneServices, DOWNLOAD_ROUTE, failRequest, getRecoveryCode, getRemoteBackups, hashBytes, interceptRoute, listChunkOffsetsMiB, relaunchApp, startBackupApp, startRestore } from '@dev/testing/backupTesting';
+import {
+  addFourChunkVideo,
+  advanceQueue,
+  createSecondPhoneServices,
+  DOWNLOAD_ROUTE,
+  failRequest,
+  getRecoveryCode,
+  getRemoteBackups,
+  interceptRoute,
+  listChunkOffsetsMiB,
+  relaunchApp,
+  startBackupApp,
+  startRestore,
+} from '@dev/testing/backupTesting';
+import { hashBytes } from '@dev/testing/hashBytes';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
+import { planRestore } from './planRestore';
+import { restoreApi } from './restoreApi';
 import { markersApi } from '../markers/markersApi';
 import { updateSettings } from '../settings/settingsThunks';
 import { videosApi } from '../videos/videosApi';
-import { planRestore } from './planRestore';
-import { restoreApi } from './restoreApi';
 
 /** The first phone has backed up one video. The second is a fresh install without premium. */
 async function startTwoPhones() {
@@ -59,7 +73,11 @@ describe('planRestore', () => {
 
     const { missingBackups } = await target.store.dispatch(planRestore(code));
 
-    expect(missingBackups.map(({ metadata }) => metadata?.title)).toEqual(['Heat 1', 'Older', 'Oldest']);
+    expect(missingBackups.map(({ metadata }) => metadata?.title)).toEqual([
+      'Heat 1',
+      'Older',
+      'Oldest',
+    ]);
   });
 
   it('reports the storage that the phone lacks', async () => {
@@ -84,17 +102,28 @@ it('restores the title, date, markers, guide line and slow-motion factor', async
   const { source, target, video, code } = await startTwoPhones();
   const guideLine = { start: { x: 0.25, y: 0 }, end: { x: 0.3, y: 1 } };
   const { addMarker } = markersApi.endpoints;
-  await source.store.dispatch(addMarker.initiate({ videoId: video.id, kind: 'start', timeMs: 100 }));
-  await source.store.dispatch(addMarker.initiate({ videoId: video.id, kind: 'finish', timeMs: 1700 }));
+  await source.store.dispatch(
+    addMarker.initiate({ videoId: video.id, kind: 'start', timeMs: 100 }),
+  );
+  await source.store.dispatch(
+    addMarker.initiate({ videoId: video.id, kind: 'finish', timeMs: 1700 }),
+  );
   await updateVideo(source, video, { title: 'Final', slowMotionFactor: 8, guideLine });
   await advanceQueue(60_000);
 
   await startRestore(target, code);
 
   expect(await target.database.read(listVideoSummaries)).toMatchObject([
-    { title: 'Final', createdAt: video.createdAt, guideLine, winningTimeMs: 200, backupState: 'done' },
+    {
+      title: 'Final',
+      createdAt: video.createdAt,
+      guideLine,
+      winningTimeMs: 200,
+      backupState: 'done',
+    },
   ]);
-  const readMarkers = ({ database }: TestApp) => database.read((session) => listMarkers(session, video.id));
+  const readMarkers = ({ database }: TestApp) =>
+    database.read((session) => listMarkers(session, video.id));
   expect(await readMarkers(target)).toEqual(await readMarkers(source));
 });
 
@@ -143,7 +172,9 @@ it('fails a clip that does not fit, and restores it after Retry', async () => {
   const { target, code } = await startTwoPhones();
   target.services.files.freeBytes = 101_000_000;
   await startRestore(target, code);
-  expect(await target.database.read(listDownloads)).toMatchObject([{ failureReason: 'storageFull' }]);
+  expect(await target.database.read(listDownloads)).toMatchObject([
+    { failureReason: 'storageFull' },
+  ]);
 
   target.services.files.freeBytes = 200_000_000;
   await target.store.dispatch(restoreApi.endpoints.retryDownloads.initiate());
@@ -158,7 +189,9 @@ it('fails a clip that was deleted from the backup after it was listed', async ()
 
   await startRestore(target, code);
 
-  expect(await target.database.read(listDownloads)).toMatchObject([{ failureReason: 'missingBackup' }]);
+  expect(await target.database.read(listDownloads)).toMatchObject([
+    { failureReason: 'missingBackup' },
+  ]);
 });
 
 it('fails a download that is not a video and keeps no file', async () => {
@@ -167,7 +200,9 @@ it('fails a download that is not a video and keeps no file', async () => {
 
   await startRestore(target, code);
 
-  expect(await target.database.read(listDownloads)).toMatchObject([{ failureReason: 'invalidClip' }]);
+  expect(await target.database.read(listDownloads)).toMatchObject([
+    { failureReason: 'invalidClip' },
+  ]);
   expect(target.services.files.filesByPath.size).toBe(0);
 });
 

@@ -28,7 +28,10 @@ function listVideoIds(backups: RemoteBackup[]): string[] {
 /** Queues for the recovered account what this phone stored, or failed to store, in its own. */
 async function requeueOwnVideos(session: Session, plan: RestorePlan): Promise<void> {
   await requeueStoredMetadata(session);
-  await requeueUnstoredVideos(session, listVideoIds([...plan.missingBackups, ...plan.presentBackups]));
+  await requeueUnstoredVideos(
+    session,
+    listVideoIds([...plan.missingBackups, ...plan.presentBackups]),
+  );
   await changeBackupState(session, { from: ['failed'], to: 'pending' });
 }
 
