@@ -1,5 +1,20 @@
+CREATE TABLE `downloads` (
+	`video_id` text PRIMARY KEY NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`metadata` text,
+	`is_done` integer DEFAULT false NOT NULL,
+	`failure_reason` text
+);
+--> statement-breakpoint
 CREATE TABLE `remote_deletions` (
 	`video_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `uploads` (
+	`video_id` text PRIMARY KEY NOT NULL,
+	`sent_revision` integer DEFAULT 0 NOT NULL,
+	`failure_reason` text,
+	FOREIGN KEY (`video_id`) REFERENCES `videos`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE TABLE `entitlement` (
