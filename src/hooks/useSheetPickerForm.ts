@@ -31,6 +31,7 @@ type SheetPickerForm = {
   sheetId: string | null;
   newSheetName: string;
   event: string;
+  hasTypedText: boolean;
   source: VideoResultSource;
   rows: FieldValues[];
   mapping: ColumnMapping;
@@ -59,7 +60,9 @@ export function useSheetPickerForm({
   const lastUsedId = lastUsedQuery.data;
   const sheets =
     sheetsQuery.data && lastUsedId !== undefined
-      ? [...sheetsQuery.data].sort((a, b) => +(b.id === lastUsedId) - +(a.id === lastUsedId))
+      ? [...sheetsQuery.data].sort(
+          (a, b) => Number(b.id === lastUsedId) - Number(a.id === lastUsedId),
+        )
       : undefined;
   const defaultSheet = sheets?.find(({ id, isManualLog }) => id === lastUsedId || !isManualLog);
   const sheetId = chosenSheetId === undefined ? (defaultSheet?.id ?? null) : chosenSheetId;
@@ -85,6 +88,7 @@ export function useSheetPickerForm({
     sheetId,
     newSheetName: typedSheetName ?? createUniqueName(DEFAULT_SHEET_NAME, sheetNames),
     event,
+    hasTypedText: Boolean(typedEvent || (sheetId === null && typedSheetName)),
     source,
     rows,
     mapping: mergeMappings(preferredMapping, resolvedMapping),

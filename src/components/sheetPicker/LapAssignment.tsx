@@ -10,11 +10,11 @@ import {
 import { useDialogs } from '@/hooks/useDialogs';
 import { radii, spacing } from '@/theme';
 
+import { createLapOwnerMenu } from './createLapOwnerMenu';
 import { Chip } from '../ui/Chip';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
-import { createLapOwnerMenu } from './createLapOwnerMenu';
 
 type LapAssignmentProps = { source: VideoResultSource; onSelectOwner(lapOwnerId: string): void };
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { SaveStatus } from '@/database/results/updateVideoResults';
@@ -13,10 +13,9 @@ import { useUpdateMarkerMutation } from '@/store/markers/markersApi';
 import { useGetSaveStatusQuery } from '@/store/results/resultsApi';
 import { showErrorToast, showToast } from '@/store/toastSlice';
 
+import { useOpenSheetPicker } from './SheetPickerProvider';
 import { openResultRow } from '../navigation/openResultRow';
 import { Chip, type ChipProps } from '../ui/Chip';
-import { Overlay } from '../ui/Overlay';
-import { SheetPicker } from './SheetPicker';
 
 const APPEARANCES = {
   unsaved: { label: 'Save to sheet', icon: 'grid-outline', isSelected: true },
@@ -36,8 +35,7 @@ export function SaveToSheetButton({ videoId }: { videoId: string }): ReactNode {
   const { currentData: saveStatus, refetch } = useGetSaveStatusQuery(videoId);
   const [updateMarker] = useUpdateMarkerMutation();
   const updateSheets = useSheetUpdate(videoId);
-  const [picker, setPicker] = useState<{ initialSheetId?: string | null } | null>(null);
-  const openPicker = (initialSheetId?: string | null): void => setPicker({ initialSheetId });
+  const openPicker = useOpenSheetPicker();
 
   /** Resolves to true if the video has a finish, which the user may just have made from a lap. */
   async function ensureFinish({ markers, slowMotionFactor }: VideoResultSource): Promise<boolean> {
@@ -72,9 +70,13 @@ export function SaveToSheetButton({ videoId }: { videoId: string }): ReactNode {
         {
           label: 'Change event or columns',
           icon: 'options-outline',
-          onPress: () => openPicker(linkedSheets[0].sheetId),
+          onPress: () => openPicker({ initialSheetId: linkedSheets[0].sheetId }),
         },
-        { label: 'Save to another sheet', icon: 'add', onPress: () => openPicker(null) },
+        {
+          label: 'Save to another sheet',
+          icon: 'add',
+          onPress: () => openPicker({ initialSheetId: null }),
+        },
       ],
     });
   }
@@ -97,25 +99,13 @@ export function SaveToSheetButton({ videoId }: { videoId: string }): ReactNode {
   });
 
   return (
-    <>
-      <Chip
-        {...APPEARANCES[getSaveState(saveStatus)]}
-        aria-selected={undefined}
-        testID="save-to-sheet"
-        style={styles.chip}
-        onPress={() => handlePress()}
-      />
-      {picker && saveStatus && (
-        <Overlay>
-          <SheetPicker
-            videoId={videoId}
-            saveStatus={saveStatus}
-            initialSheetId={picker.initialSheetId}
-            onClose={() => setPicker(null)}
-          />
-        </Overlay>
-      )}
-    </>
+    <Chip
+      {...APPEARANCES[getSaveState(saveStatus)]}
+      aria-selected={undefined}
+      testID="save-to-sheet"
+      style={styles.chip}
+      onPress={() => handlePress()}
+    />
   );
 }
 

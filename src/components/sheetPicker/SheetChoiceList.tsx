@@ -5,11 +5,11 @@ import type { SheetSummary } from '@/domain/sheets/types';
 import { useDialogs } from '@/hooks/useDialogs';
 import { spacing } from '@/theme';
 
+import { createSheetMenuItem } from './createSheetMenuItem';
 import { Icon } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { SectionLabel } from '../ui/SectionLabel';
-import { createSheetMenuItem } from './createSheetMenuItem';
 
 /** The other sheets are in a menu, so that the columns stay in view. */
 const MAX_LISTED_SHEET_COUNT = 3;

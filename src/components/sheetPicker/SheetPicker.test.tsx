@@ -163,6 +163,24 @@ describe('laps', () => {
     expect(await readSheet()).toMatchObject([{ 'Lap 1': '' }, { 'Lap 1': '0:06.780' }]);
   });
 
+  it('saves unlabelled laps to a sheet whose last save skipped laps', async () => {
+    await openVideo([...RACE, { ...LAP, label: 'Maya' }]);
+    await pressButton('Save to sheet');
+    await pressButton('Laps column: New column');
+    await pressMenuItem('Skip');
+    await pressButton('Add 2 rows');
+    await openVideo([...RACE, LAP]);
+
+    await pressButton('Save to sheet');
+    await pressButton('Whose laps: not chosen');
+    await pressMenuItem('Jonas');
+    await pressButton('Laps column: Skip');
+    await pressMenuItem('New column');
+    await pressButton('Add 2 rows');
+
+    expect((await readSheet())[3]['Lap 1']).toBe('0:06.780');
+  });
+
   it('warns of a lap whose label matches no finish', async () => {
     await openVideo([...RACE, { ...LAP, label: 'Sam' }]);
 

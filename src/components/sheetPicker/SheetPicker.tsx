@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { formatCount } from '@/domain/format/formatQuantity';
 import { validateName, validateOptionalName } from '@/domain/names';
 import { requiresLapOwner } from '@/domain/results/videoResults';
+import { useConfirmedClose } from '@/hooks/useConfirmedClose';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useResultWrite } from '@/hooks/useResultWrite';
@@ -12,15 +13,15 @@ import { type SheetPickerInput, useSheetPickerForm } from '@/hooks/useSheetPicke
 import { useSaveVideoResultsMutation } from '@/store/results/resultsApi';
 import { spacing } from '@/theme';
 
+import { ColumnMappingList } from './ColumnMappingList';
+import { createLapOwnerMenu } from './createLapOwnerMenu';
+import { LapAssignment } from './LapAssignment';
+import { SheetChoiceList } from './SheetChoiceList';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { ErrorState } from '../ui/ErrorState';
 import { LoadingState } from '../ui/LoadingState';
 import { TextField } from '../ui/TextField';
-import { ColumnMappingList } from './ColumnMappingList';
-import { createLapOwnerMenu } from './createLapOwnerMenu';
-import { LapAssignment } from './LapAssignment';
-import { SheetChoiceList } from './SheetChoiceList';
 
 export function SheetPicker({
   onClose,
@@ -32,6 +33,7 @@ export function SheetPicker({
   const [saveResults] = useSaveVideoResultsMutation();
   const form = useSheetPickerForm(input);
   const { sheets, columns, sheetId, newSheetName, event, source, rows, mapping } = form;
+  const requestClose = useConfirmedClose(form.hasTypedText, onClose);
 
   const nameError = sheetId === null ? validateName(newSheetName) : null;
   const eventError = validateOptionalName(event);
@@ -85,7 +87,7 @@ export function SheetPicker({
           containerStyle={styles.event}
           onChangeText={form.setEvent}
         />
-        {savesLaps && <LapAssignment source={source} onSelectOwner={form.setLapOwnerId} />}
+        <LapAssignment source={source} onSelectOwner={form.setLapOwnerId} />
         <ColumnMappingList
           rows={rows}
           columns={columns}
@@ -100,7 +102,7 @@ export function SheetPicker({
     <BottomSheet
       title="Save to sheet"
       testID="sheet-picker"
-      onClose={onClose}
+      onClose={requestClose}
       footer={
         <Button
           label={`${isUpdate ? 'Update' : 'Add'} ${formatCount(rows.length, 'row')}`}

@@ -6,8 +6,7 @@ import { validateOptionalName } from '@/domain/names';
 import { parseDate } from '@/domain/sheets/values/parseDate';
 import type { Run } from '@/domain/stopwatch/stopwatchState';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { useDialogs } from '@/hooks/useDialogs';
-import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useConfirmedClose } from '@/hooks/useConfirmedClose';
 import { editStoppedRun } from '@/store/stopwatch/stopwatchSlice';
 import { spacing } from '@/theme';
 
@@ -19,7 +18,6 @@ import { TextField } from '../ui/TextField';
 /** Edits the label, event and date of the stopped run, and with them its row. */
 export function RunDetailsSheet({ run, onClose }: { run: Run; onClose(): void }): ReactNode {
   const dispatch = useAppDispatch();
-  const { showConfirmation } = useDialogs();
   const [label, setLabel] = useState(run.label);
   const [event, setEvent] = useState(run.event);
   const [dateText, setDateText] = useState(run.date);
@@ -37,18 +35,8 @@ export function RunDetailsSheet({ run, onClose }: { run: Run; onClose(): void })
     }
   }
 
-  const [requestClose] = useExclusiveAction(async () => {
-    const hasChanges = label !== run.label || event !== run.event || dateText !== run.date;
-    const canClose =
-      !hasChanges ||
-      (await showConfirmation({
-        title: 'Discard your changes?',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (canClose) onClose();
-  });
+  const hasChanges = label !== run.label || event !== run.event || dateText !== run.date;
+  const requestClose = useConfirmedClose(hasChanges, onClose);
 
   return (
     <BottomSheet

@@ -8,6 +8,7 @@ import type { Run } from '@/domain/stopwatch/stopwatchState';
 import { useListSheetsQuery } from '@/store/sheets/sheetsApi';
 import { radii, sizes, spacing } from '@/theme';
 
+import { RunDetailsSheet } from './RunDetailsSheet';
 import { openResultRow } from '../navigation/openResultRow';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -15,7 +16,6 @@ import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { Overlay } from '../ui/Overlay';
 import { Touchable } from '../ui/Touchable';
-import { RunDetailsSheet } from './RunDetailsSheet';
 
 /** Confirms that `run` is in a sheet, links to its row, and edits its details. */
 export function SavedRunCard({ run, location }: { run: Run; location: ResultLocation }): ReactNode {

@@ -16,8 +16,8 @@ import {
 } from '@/store/stopwatch/stopwatchSlice';
 import { radii, spacing } from '@/theme';
 
-import { Button } from '../ui/Button';
 import { TouchDownButton } from './TouchDownButton';
+import { Button } from '../ui/Button';
 
 /** Start, Stop and Resume change their button, whose new action a double tap must not run. */
 const DOUBLE_TAP_INTERVAL_MS = 300;

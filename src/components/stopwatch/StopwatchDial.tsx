@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatTime } from '@/domain/format/formatTime';
@@ -13,6 +13,10 @@ import { ProgressRing } from '../ui/ProgressRing';
 const MIN_RING_SIZE = 150;
 /** The font size, as a fraction of the ring's size, at which one character would fill the ring. */
 const FONT_SIZE_RATIO = 2.05;
+/** One step is under a point long. The SVG is redrawn per step, not per animation frame. */
+const RING_STEP_COUNT = 1200;
+
+const MemoizedRing = memo(ProgressRing);
 
 export function StopwatchDial({ size }: { size: number }): ReactNode {
   const lapsMs = useAppSelector((state) => state.stopwatch.run?.lapsMs);
@@ -33,10 +37,15 @@ export function StopwatchDial({ size }: { size: number }): ReactNode {
   const lapCount = lapsMs?.length ?? 0;
   const currentLapMs = elapsedMs - lapStartMs;
   const fontSize = Math.round((size * FONT_SIZE_RATIO) / timeText.length);
+  const progress = calculateLapProgress(currentLapMs, lapsMs?.at(-1));
   const idleStatus = lapsMs ? 'Stopped' : 'Ready';
   return (
     <View testID="stopwatch-dial" style={styles.dial}>
-      <ProgressRing size={size} progress={calculateLapProgress(currentLapMs, lapsMs?.at(-1))}>
+      <MemoizedRing
+        size={size}
+        progress={Math.ceil(progress * RING_STEP_COUNT) / RING_STEP_COUNT}
+      />
+      <View style={styles.readout}>
         <AppText variant="overline" color="onSurfaceMuted">
           {checkpoint ? `Lap ${lapCount + 1}` : idleStatus}
         </AppText>
@@ -55,13 +64,14 @@ export function StopwatchDial({ size }: { size: number }): ReactNode {
             </AppText>
           )}
         </View>
-      </ProgressRing>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   dial: { alignSelf: 'center' },
+  readout: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   // The height is fixed so that the total time does not move at the first lap.
   lapTime: { height: 28, marginTop: -4 },
 });

@@ -3,9 +3,9 @@ import { eq } from 'drizzle-orm';
 import type { CellAddress } from '@/domain/sheets/types';
 
 import type { Session } from '../Database';
+import { findSavedResults } from './savedResultRepository';
 import { markers } from '../schema/markers';
 import { findRow } from '../sheets/rowRepository';
-import { findSavedResults } from './savedResultRepository';
 
 export type FrameLink = { videoId: string; markerId: string };
 

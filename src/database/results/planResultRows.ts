@@ -13,10 +13,10 @@ import type {
 import type { Column, RowCells } from '@/domain/sheets/types';
 
 import type { Session } from '../Database';
+import { findSavedResults } from './savedResultRepository';
 import { listRowCells } from '../sheets/cellRepository';
 import { listColumns } from '../sheets/columnRepository';
 import { createKeySubquery, selectJson } from '../sheets/jsonQueries';
-import { findSavedResults } from './savedResultRepository';
 
 export type ResultRowsRequest = {
   sheetId: string;

@@ -3,8 +3,8 @@ import type { ColumnMapping, ResultField } from '@/domain/results/types';
 import type { Column } from '@/domain/sheets/types';
 
 import type { Session } from '../Database';
-import { addColumns, updateColumn } from '../sheets/columnRepository';
 import type { ResultRowsPlan } from './planResultRows';
+import { addColumns, updateColumn } from '../sheets/columnRepository';
 
 /** Returns the index after the last lap column, or that of "Last lap". Null without either. */
 function findLapInsertionIndex(columns: readonly Column[]): number | null {

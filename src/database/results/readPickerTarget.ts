@@ -2,9 +2,9 @@ import { mergeMappings } from '@/domain/results/mapping';
 import type { Column } from '@/domain/sheets/types';
 
 import type { Session } from '../Database';
-import { listColumns } from '../sheets/columnRepository';
 import { getPickerDefaults, type PickerDefaults } from './pickerDefaultsRepository';
 import { findSavedResults } from './savedResultRepository';
+import { listColumns } from '../sheets/columnRepository';
 
 export type PickerTarget = PickerDefaults & { columns: readonly Column[] };
 

@@ -6,10 +6,10 @@ import type { Result, ResultLocation } from '@/domain/results/types';
 import { MANUAL_LOG_NAME, type Run } from '@/domain/stopwatch/stopwatchState';
 
 import type { Session } from '../Database';
-import { stopwatchRuns } from '../schema/results';
-import { createSheet, findManualLog, findSheet } from '../sheets/sheetRepository';
 import { getPickerDefaults } from './pickerDefaultsRepository';
 import { writeResultRows } from './writeResultRows';
+import { stopwatchRuns } from '../schema/results';
+import { createSheet, findManualLog, findSheet } from '../sheets/sheetRepository';
 
 type RunSaveContext = {
   nowMs: number;

@@ -10,12 +10,12 @@ import type {
 import type { ColumnType } from '@/domain/sheets/types';
 
 import type { Session } from '../Database';
-import { writeCellValues } from '../sheets/cellRepository';
-import { appendRows, deleteRow, type NewRow, setRowMarker } from '../sheets/rowRepository';
-import { updateSheet } from '../sheets/sheetRepository';
 import { planResultRows, type ResultRowsPlan, type ResultRowsRequest } from './planResultRows';
 import { addMissingColumns, assignColumnRoles } from './prepareColumns';
 import { upsertSavedResults } from './savedResultRepository';
+import { writeCellValues } from '../sheets/cellRepository';
+import { appendRows, deleteRow, type NewRow, setRowMarker } from '../sheets/rowRepository';
+import { updateSheet } from '../sheets/sheetRepository';
 
 type WriteOptions = { resolution?: ConflictResolution; nowMs: number };
 

@@ -1,5 +1,5 @@
-import { formatCount, formatInteger } from '../format/formatQuantity';
 import type { EditConflict, WriteOutcome } from './types';
+import { formatCount, formatInteger } from '../format/formatQuantity';
 
 const MAX_LISTED_CONFLICT_COUNT = 3;
 const MAX_QUOTED_LENGTH = 24;

@@ -1,6 +1,6 @@
 import { getNameKey } from '../names';
-import type { CellAddress, Column, RowCells } from '../sheets/types';
 import type { EditConflict, RowContent, SavedRow } from './types';
+import type { CellAddress, Column, RowCells } from '../sheets/types';
 
 /** The current state of a sheet, as far as it concerns one video's or one run's rows. */
 export type SheetSnapshot = {

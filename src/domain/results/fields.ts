@@ -1,9 +1,9 @@
+import type { FieldValues, Result, ResultField } from './types';
 import { formatTime } from '../format/formatTime';
 import { createRoleColumn } from '../sheets/columns';
 import { MAX_COLUMN_COUNT } from '../sheets/limits';
 import type { Column, ColumnDefinition, ColumnRole } from '../sheets/types';
 import { sumDurations } from '../stopwatch/laps';
-import type { FieldValues, Result, ResultField } from './types';
 
 const FIELDS_BEFORE_LAPS = [
   'athlete',

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { createColumn, createRoleColumn } from '../sheets/columns';
-import type { ColumnDefinition } from '../sheets/types';
 import { mergeMappings, resolveMapping } from './mapping';
 import type { ColumnTarget, ResultField } from './types';
+import { createColumn, createRoleColumn } from '../sheets/columns';
+import type { ColumnDefinition } from '../sheets/types';
 
 function createColumns(...definitions: ColumnDefinition[]) {
   return definitions.map((definition, index) => createColumn(definition, index + 1, index));

@@ -1,7 +1,7 @@
 import { getNameKey } from '../names';
-import type { Column } from '../sheets/types';
 import { createFieldColumn, findColumnField, findLapNumber } from './fields';
 import type { ColumnMapping, ResultField, ResultLocation } from './types';
+import type { Column } from '../sheets/types';
 
 /** The name keys of the column titles that each field matches. */
 const FIELD_TITLE_PATTERNS: [ResultField, RegExp][] = [

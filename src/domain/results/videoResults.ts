@@ -1,7 +1,7 @@
+import type { Result } from './types';
 import { getSortedMarkers } from '../timing/markers';
 import { calculateFinishResults, calculateLapResults, type LapResult } from '../timing/results';
 import type { Marker } from '../timing/types';
-import type { Result } from './types';
 
 /** The `lapOwnerId` that leaves unlabelled laps out of every row. */
 export const NO_LAP_OWNER = 'none';

@@ -12,12 +12,12 @@ import { addTestVideo } from '@dev/testing/addTestVideo';
 import { readSheetRecords } from '@dev/testing/readSheetRecords';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
+import { resultsApi } from './resultsApi';
 import { markersApi, type MarkerUpdate } from '../markers/markersApi';
 import { sheetEditsApi } from '../sheets/sheetEditsApi';
 import { sheetsApi } from '../sheets/sheetsApi';
 import { setTargetSheet, startRun, stopRun } from '../stopwatch/stopwatchSlice';
 import { videosApi } from '../videos/videosApi';
-import { resultsApi } from './resultsApi';
 
 const { endpoints } = resultsApi;
 const UNCACHED = { subscribe: false, forceRefetch: true };

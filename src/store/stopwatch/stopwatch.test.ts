@@ -10,7 +10,6 @@ import { readSheetRecords } from '@dev/testing/readSheetRecords';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
 import { resetAppState } from '../rootReducer';
-import { sheetsApi } from '../sheets/sheetsApi';
 import { readClocks } from './readClocks';
 import { saveUnsavedRuns } from './saveUnsavedRuns';
 import {
@@ -24,6 +23,7 @@ import {
   stopRun,
   stopwatchSlice,
 } from './stopwatchSlice';
+import { sheetsApi } from '../sheets/sheetsApi';
 
 let app: TestApp;
 
