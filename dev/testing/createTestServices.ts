@@ -1,6 +1,5 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
-import { DeviceDatePicker } from '@/services/device/DeviceDatePicker';
 import { DeviceDialogView } from '@/services/device/DeviceDialogView';
 import type { Services } from '@/services/Services';
 
@@ -9,6 +8,7 @@ import { FakeBackgroundTask } from '../fakes/FakeBackgroundTask';
 import { FakeBilling } from '../fakes/FakeBilling';
 import { FakeCamera } from '../fakes/FakeCamera';
 import { FakeClock } from '../fakes/FakeClock';
+import { FakeDatePicker } from '../fakes/FakeDatePicker';
 import { FakeKeepAwake } from '../fakes/FakeKeepAwake';
 import { FakeKeyValueStorage } from '../fakes/FakeKeyValueStorage';
 import { FakeLocale } from '../fakes/FakeLocale';
@@ -64,7 +64,7 @@ export function createTestServices({ databasePath = ':memory:' } = {}) {
       createRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
       calculateSha256: async (bytes) => new Uint8Array(createHash('sha256').update(bytes).digest()),
     },
-    DatePicker: DeviceDatePicker,
+    DatePicker: FakeDatePicker,
     DialogView: DeviceDialogView,
     files,
     haptics: { playFeedback: jest.fn() },
