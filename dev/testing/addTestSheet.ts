@@ -23,6 +23,9 @@ const DEFAULT_COLUMNS = [
   createRoleColumn('time'),
 ];
 
+/** A mutation hook removes each result from the store. Without one, results would accumulate. */
+const UNTRACKED = { track: false };
+
 /** Stores a sheet with an empty undo history. Its row and column keys count from 1. */
 export async function addTestSheet(
   { services, store, database }: TestApp,
@@ -53,13 +56,15 @@ export function readTestSheet({ database }: TestApp, sheetId: string): Promise<s
 
 /** Applies `edit` through the store. Rejects with an AppError if the edit fails. */
 export function editTestSheet({ store }: TestApp, sheetId: string, edit: SheetEdit) {
-  return store.dispatch(sheetEditsApi.endpoints.editSheet.initiate({ sheetId, edit })).unwrap();
+  return store
+    .dispatch(sheetEditsApi.endpoints.editSheet.initiate({ sheetId, edit }, UNTRACKED))
+    .unwrap();
 }
 
 export function undoTestEdit({ store }: TestApp, sheetId: string) {
-  return store.dispatch(sheetEditsApi.endpoints.undoSheetEdit.initiate(sheetId));
+  return store.dispatch(sheetEditsApi.endpoints.undoSheetEdit.initiate(sheetId, UNTRACKED));
 }
 
 export function redoTestEdit({ store }: TestApp, sheetId: string) {
-  return store.dispatch(sheetEditsApi.endpoints.redoSheetEdit.initiate(sheetId));
+  return store.dispatch(sheetEditsApi.endpoints.redoSheetEdit.initiate(sheetId, UNTRACKED));
 }

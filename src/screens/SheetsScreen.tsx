@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { NewSheetPanel } from '@/components/sheets/NewSheetPanel';
@@ -12,7 +12,8 @@ import { TabScreen } from '@/components/ui/TabScreen';
 import { useListSheetsQuery } from '@/store/sheets/sheetsApi';
 
 export function SheetsScreen(): ReactNode {
-  const { data: sheets, error, refetch } = useListSheetsQuery();
+  // The screen stays mounted under the editor, where each edit would reload the list.
+  const { data: sheets, error, refetch } = useListSheetsQuery(undefined, { skip: !useIsFocused() });
   const [isPanelOpen, setIsPanelOpen] = useState(false);
   const sheetNames = sheets?.map((sheet) => sheet.name) ?? [];
   const hasSheets = sheetNames.length > 0;

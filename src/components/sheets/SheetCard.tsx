@@ -37,7 +37,7 @@ export function SheetCard({ sheet, onOpenMenu }: SheetCardProps): ReactNode {
             {details}
           </AppText>
         </View>
-        {!sheet.isManualLog && <SheetSparkline key={sheet.id} sheetId={sheet.id} />}
+        {!sheet.isManualLog && <SheetSparkline sheetId={sheet.id} />}
       </TouchableCard>
       <IconButton
         icon="ellipsis-vertical"

@@ -11,7 +11,7 @@ describe('formatTextField', () => {
     },
   );
 
-  it.each(['007', '1e3', '3/4', '1-2', '1:75', '50%', '12,34', '12345678901234567'])(
+  it.each(['007', '1e3', '(5)', '3/4', '1-2', '1:75', '50%', '12,34', '12345678901234567'])(
     'escapes %j, which a spreadsheet would convert',
     (text) => {
       expect(formatTextField(text, POINT_FORMAT)).toBe(`'${text}`);

@@ -10,8 +10,8 @@ export type CsvFormat = { decimalMark: DecimalMark; timeFormat: Settings['csvTim
 
 /** Includes the full-width signs, which spreadsheets in East Asian locales also evaluate. */
 const FORMULA_PATTERN = /^\s*[=+\-@＝＋－＠]/;
-/** Text such as 007, 1e3, 3/4 and 1:30, which spreadsheets convert to a number, date or time. */
-const NUMBER_LIKE_PATTERN = /^[.,]?\d(?:[\d.,:/% -]|e[+-]?\d)*$/i;
+/** Text such as 007, 1e3, (5), 3/4 and 1:30, which spreadsheets read as a number, date or time. */
+const NUMBER_LIKE_PATTERN = /^[.,(]?\d(?:[\d.,:/%) -]|e[+-]?\d)*$/i;
 /** Numbers such as ranks, which keep their meaning when converted. Doubles hold 15 digits. */
 const PLAIN_NUMBER_PATTERNS: Record<DecimalMark, RegExp> = {
   '.': /^-?(?:0|[1-9]\d{0,8})(?:\.\d{1,6})?$/,

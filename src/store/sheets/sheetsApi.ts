@@ -39,8 +39,9 @@ export const sheetsApi = databaseApi.injectEndpoints({
     }),
 
     getSheet: build.query<SheetLayout | null, string>({
-      queryFn: createQueryFn((sheetId, { database }) =>
-        database.read((session) => findSheetLayout(session, sheetId)),
+      queryFn: createQueryFn(async (sheetId, { database }) =>
+        // Immer skips a frozen object, and would otherwise visit every column and row key.
+        Object.freeze(await database.read((session) => findSheetLayout(session, sheetId))),
       ),
       providesTags: (_layout, _error, sheetId) => [{ type: 'Sheet', id: sheetId }],
     }),
