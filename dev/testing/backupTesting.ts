@@ -9,8 +9,8 @@ import { updateSettings } from '@/store/settings/settingsThunks';
 import { saveClip } from '@/store/videos/saveClip';
 
 import { activatePremium } from './activatePremium';
-import { createTestServices, relaunchServices } from './createTestServices';
 import { createFourChunkClip } from './createFourChunkClip';
+import { createTestServices, relaunchServices } from './createTestServices';
 import { startTestApp, type TestApp } from './startTestApp';
 import type { InjectedFailure } from '../fakes/FakeServer';
 

@@ -11,7 +11,7 @@ import {
   readRecoveryCode,
   submitRecoveryCode,
 } from '../support/backup';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, emulateDevice } from '../support/captureScreen';
 import { loadSampleData, setFault } from '../support/devMenu';
 import { expect, test } from '../support/test';
 
@@ -74,6 +74,8 @@ test('backup and deletion', async ({ page }) => {
   await captureScreen(page, 'deletion-confirmation');
   await page.getByRole('button', { name: 'Delete all', exact: true }).click();
   await expect(page.getByText('Cloud deletion is pending')).toBeVisible();
+  await emulateDevice(page, '360x640');
+  await scrollToRow(page, 'delete-all-data');
   await captureScreen(page, 'deletion-pending');
   await setFault(page, 'offline', false);
   await expect(page.getByText('Cloud deletion is confirmed')).toBeVisible();

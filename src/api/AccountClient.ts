@@ -66,7 +66,13 @@ export class AccountClient {
 
   /** Registers first, so that it also succeeds after a lost 204 and for an unregistered account. */
   async deleteAccount(): Promise<void> {
-    await this.registerAccount();
+    try {
+      await this.registerAccount();
+    } catch (error) {
+      // The ID can have another secret only if this account no longer exists.
+      if (hasErrorCode(error, 'install_id_taken')) return;
+      throw error;
+    }
     await this.requestToken();
     await this.sendAuthorized({ method: 'delete', path: '/data/{installId}', expectedStatus: 204 });
     this.options.tokenCache.delete(this.options.credentials.installId);

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { addFourChunkVideo, createSecondPhoneServices, getRecoveryCode, startBackupApp } from '@dev/testing/backupTesting';
+import {
+  addFourChunkVideo,
+  createSecondPhoneServices,
+  getRecoveryCode,
+  startBackupApp,
+} from '@dev/testing/backupTesting';
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
 import { renderApp } from '@dev/testing/renderApp';
 
@@ -76,7 +81,7 @@ it('waits for Wi-Fi until the user allows mobile data', async () => {
   expect(await screen.findByText('1 video restored')).toBeOnTheScreen();
 });
 
-it("offers no download if the phone has every clip of its own backup", async () => {
+it('offers no download if the phone has every clip of its own backup', async () => {
   const { source } = await createBackup();
   const { user } = await renderApp('/backup/restore', source.services);
 

@@ -1,23 +1,32 @@
 import { screen } from '@testing-library/react-native';
 
 import { updateSettings } from '@/store/settings/settingsThunks';
-import { addFourChunkVideo, advanceQueue, failRequest, startBackupApp, UPLOAD_ROUTE } from '@dev/testing/backupTesting';
+import {
+  addFourChunkVideo,
+  advanceQueue,
+  failRequest,
+  startBackupApp,
+  UPLOAD_ROUTE,
+} from '@dev/testing/backupTesting';
 import { renderApp } from '@dev/testing/renderApp';
 
 it.each([
   [true, 1],
   [false, 0],
-])('with isBackupEnabled %s, a waiting clip has %i pending badges', async (isBackupEnabled, expectedCount) => {
-  const app = await startBackupApp();
-  app.services.faults.setActive('offline');
-  await addFourChunkVideo(app);
-  await app.store.dispatch(updateSettings({ isBackupEnabled }));
+])(
+  'with isBackupEnabled %s, a waiting clip has %i pending badges',
+  async (isBackupEnabled, expectedCount) => {
+    const app = await startBackupApp();
+    app.services.faults.setActive('offline');
+    await addFourChunkVideo(app);
+    await app.store.dispatch(updateSettings({ isBackupEnabled }));
 
-  await renderApp('/', app.services);
+    await renderApp('/', app.services);
 
-  await screen.findByText('Heat 1');
-  expect(screen.queryAllByRole('img', { name: 'Backup pending' })).toHaveLength(expectedCount);
-});
+    await screen.findByText('Heat 1');
+    expect(screen.queryAllByRole('img', { name: 'Backup pending' })).toHaveLength(expectedCount);
+  },
+);
 
 it('shows the progress of an upload', async () => {
   const app = await startBackupApp();
@@ -50,5 +59,7 @@ it('says why a clip was refused before it retries', async () => {
 
   await user.press(await screen.findByHintText('The video is larger than cloud backup allows.'));
 
-  expect(await screen.findByText('The video is larger than cloud backup allows.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('The video is larger than cloud backup allows.'),
+  ).toBeOnTheScreen();
 });

@@ -2,7 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 
 import { storeEntitlement } from '@/store/entitlement/entitlementThunks';
 import { activatePremium } from '@dev/testing/activatePremium';
-import { addFourChunkVideo, advanceQueue, getRecoveryCode, startBackupApp } from '@dev/testing/backupTesting';
+import {
+  addFourChunkVideo,
+  advanceQueue,
+  getRecoveryCode,
+  startBackupApp,
+} from '@dev/testing/backupTesting';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { renderApp } from '@dev/testing/renderApp';
 import { startTestApp } from '@dev/testing/startTestApp';
@@ -68,7 +73,9 @@ it('names the reason of a failure', async () => {
 
   await renderApp('/settings', app.services);
 
-  expect(await screen.findByText(/^1 video could not be backed up\. Your cloud storage is full\./)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^1 video could not be backed up\. Your cloud storage is full\./),
+  ).toBeOnTheScreen();
 });
 
 it('says that backup is paused when premium ends', async () => {

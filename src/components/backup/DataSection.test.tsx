@@ -1,6 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { addFourChunkVideo, getBackupState, getCredentials, startBackupApp } from '@dev/testing/backupTesting';
+import {
+  addFourChunkVideo,
+  getBackupState,
+  getCredentials,
+  startBackupApp,
+} from '@dev/testing/backupTesting';
 import { renderApp } from '@dev/testing/renderApp';
 
 async function openConfirmation() {

@@ -23,7 +23,7 @@ export function RetryBadge({ video }: { video: Pick<Video, 'id' | 'title'> }): R
   async function confirmRetry(): Promise<boolean> {
     if (!reason || isRetryable(reason)) return true;
     return dialogs.showConfirmation({
-      title: 'This video is not backed up',
+      title: 'Backup failed',
       message: FAILURE_MESSAGES[reason],
       confirmLabel: 'Retry',
     });

@@ -15,7 +15,8 @@ export const FAILURE_MESSAGES: Record<FailureReason, string> = {
   quotaExceeded: 'Your cloud storage is full. Delete videos you no longer need to make room.',
   clipTooLarge: 'The video is larger than cloud backup allows.',
   serverFull: 'The backup service is out of space for now. Try again later.',
-  missingFile: 'The video’s file is missing from this phone.',
+  missingFile:
+    'The video’s file is missing from this phone. If you backed it up before, use Restore videos in Settings.',
   missingBackup: 'The video is no longer in the backup.',
   invalidClip: 'The backed-up file could not be read as a video.',
   storageFull: 'This phone does not have enough free storage.',

@@ -2,7 +2,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { databaseApi } from '../databaseApi';
 
-/** Refreshes every query that shows a backup state or a download, and requests a queue run. */
+/** Refreshes the queries that show backup states. While backup is on, it also runs the queue. */
 export function invalidateVideos(): UnknownAction {
   return databaseApi.util.invalidateTags(['VideoList', 'Video']);
 }

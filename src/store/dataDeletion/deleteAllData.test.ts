@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { listVideoSummaries } from '@/database/videoRepository';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
+import { createErrorResponse } from '@dev/fakes/FakeBackend';
 import { addTestSheet } from '@dev/testing/addTestSheet';
 import {
   addFourChunkVideo,
@@ -217,6 +218,15 @@ describe('the remote deletion', () => {
 
   it('is confirmed for an install that never registered', async () => {
     const app = await startTestApp();
+
+    await runDeletion(app);
+
+    expect(getStatus(app)).toBe('confirmed');
+  });
+
+  it('is confirmed if the install ID has since been registered with another secret', async () => {
+    const app = await startTestApp();
+    failRequest(app, 'PUT /installs/:id', 0, createErrorResponse(409, 'install_id_taken'));
 
     await runDeletion(app);
 
