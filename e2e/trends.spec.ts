@@ -7,6 +7,8 @@ import { expect, test } from './support/test';
 /** Near Maya's first and slowest time, 12.710 s, at the top left of her chart. */
 const FIRST_POINT_POSITION = { x: 20, y: 30 };
 
+test.use({ hasTouch: true });
+
 async function openAthleteChart(page: Page) {
   await page.goto('/');
   await loadSampleData(page);
@@ -15,16 +17,18 @@ async function openAthleteChart(page: Page) {
   return page.getByTestId('trend-chart');
 }
 
-test('a tapped point opens its row, and Back returns to the same chart', async ({ page }) => {
-  const chart = await openAthleteChart(page);
+for (const action of ['tap', 'click'] as const) {
+  test(`a ${action} on a point opens its row, and Back returns to the chart`, async ({ page }) => {
+    const chart = await openAthleteChart(page);
 
-  await chart.tap({ position: FIRST_POINT_POSITION });
-  await expect(page.getByTestId('selection-panel').last()).toContainText('0:12.710');
+    await chart[action]({ position: FIRST_POINT_POSITION });
+    await expect(page.getByTestId('selection-panel').last()).toContainText('0:12.710');
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await expect(chart).toBeVisible();
-  await expect(page.getByTestId('trend-headline')).toContainText('Personal best');
-});
+    await page.getByRole('button', { name: 'Back' }).click();
+    await expect(chart).toBeVisible();
+    await expect(page.getByTestId('trend-headline')).toContainText('Personal best');
+  });
+}
 
 test('holding a point shows its time until it is released', async ({ page }) => {
   const chart = await openAthleteChart(page);

@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { YEARLY_PRODUCT_ID } from '@dev/fakes/FakeBilling';
 import { activatePremium } from '@dev/testing/activatePremium';
 import { addTestSheet } from '@dev/testing/addTestSheet';
 import { createTestServices, relaunchServices } from '@dev/testing/createTestServices';

@@ -48,7 +48,9 @@ it("shows an athlete's best, latest, average and count in the latest event", asy
 
   await pressControl('button', 'Maya');
 
-  expect(await findHeadline()).toHaveTextContent(/Personal best · 9 Jan.*0:12\.340.*0\.140 s faster/);
+  expect(await findHeadline()).toHaveTextContent(
+    /Personal best · 9 Jan.*0:12\.340.*0\.140 s faster/,
+  );
   expect(screen.getByLabelText('Latest, 0:12.340')).toBeOnTheScreen();
   expect(screen.getByLabelText('Average, 0:12.410')).toBeOnTheScreen();
   expect(screen.getByLabelText('Runs, 2')).toBeOnTheScreen();

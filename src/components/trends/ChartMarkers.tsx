@@ -32,7 +32,13 @@ type ChartMarkersProps = {
 };
 
 /** Draws any number of markers as one path, with one marker per distinct whole position. */
-export function ChartMarkers({ positions, shape, radius, color, opacity }: ChartMarkersProps): ReactNode {
+export function ChartMarkers({
+  positions,
+  shape,
+  radius,
+  color,
+  opacity,
+}: ChartMarkersProps): ReactNode {
   if (positions.length === 0) return null;
   const outline = createOutline(shape, radius);
   const moves = new Set(positions.map(({ x, y }) => `M${Math.round(x)} ${Math.round(y)}`));

@@ -69,7 +69,10 @@ export function createChartLayout(
 }
 
 /** Returns the vertices of one athlete's line: the fastest of `points` in each bucket of x. */
-export function getLinePoints(points: readonly PlottedPoint[], bucketWidth: number): PlottedPoint[] {
+export function getLinePoints(
+  points: readonly PlottedPoint[],
+  bucketWidth: number,
+): PlottedPoint[] {
   const fastestByBucket = new Map<number, PlottedPoint>();
   for (const plotted of points) {
     const bucketIndex = Math.floor(plotted.x / bucketWidth);

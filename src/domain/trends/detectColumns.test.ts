@@ -40,9 +40,12 @@ it.each([
   { titles: ['Lane', 'Swimmer'], field: 'athlete', expectedKeys: [2] },
   { titles: ['Event name', 'First name', 'Last name'], field: 'athlete', expectedKeys: [2, 3] },
   { titles: ['Name', 'Distance (m)', 'Stroke'], field: 'event', expectedKeys: [2, 3] },
-] as const)('finds the $field columns among $titles by title', ({ titles, field, expectedKeys }) => {
-  expect(detectColumns(createColumns([...titles]), []).fields[field]).toEqual(expectedKeys);
-});
+] as const)(
+  'finds the $field columns among $titles by title',
+  ({ titles, field, expectedKeys }) => {
+    expect(detectColumns(createColumns([...titles]), []).fields[field]).toEqual(expectedKeys);
+  },
+);
 
 it('finds untitled columns by their values', () => {
   const columns = createColumns(['A', 'B', 'C', 'D', 'E']);

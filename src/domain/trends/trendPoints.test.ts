@@ -45,9 +45,12 @@ describe('createTrendPoints', () => {
     { source: ' VIDEO', linkedSource: 'other', expected: 'video' },
     { source: '', linkedSource: 'video', expected: 'video' },
     { source: 'Official', linkedSource: 'other', expected: 'other' },
-  ] as const)('reads source "$source" linked to $linkedSource as $expected', ({ expected, ...fields }) => {
-    expect(createTrendPoints([createRow(fields)])[0].source).toBe(expected);
-  });
+  ] as const)(
+    'reads source "$source" linked to $linkedSource as $expected',
+    ({ expected, ...fields }) => {
+      expect(createTrendPoints([createRow(fields)])[0].source).toBe(expected);
+    },
+  );
 });
 
 describe('sortChronologically', () => {

@@ -46,11 +46,14 @@ describe('offline', () => {
   it.each([
     { elapsedMs: 7 * DAY_MS - 1, expected: 'active' },
     { elapsedMs: 7 * DAY_MS, expected: 'stale' },
-  ])('is $expected at a launch $elapsedMs ms after the last check', async ({ elapsedMs, expected }) => {
-    const app = await relaunchApp(await startOfflineSubscriberApp(), elapsedMs);
+  ])(
+    'is $expected at a launch $elapsedMs ms after the last check',
+    async ({ elapsedMs, expected }) => {
+      const app = await relaunchApp(await startOfflineSubscriberApp(), elapsedMs);
 
-    expect(getStatus(app)).toBe(expected);
-  });
+      expect(getStatus(app)).toBe(expected);
+    },
+  );
 
   it('becomes stale after exactly 7 days while the app stays open', async () => {
     const app = await startOfflineSubscriberApp();

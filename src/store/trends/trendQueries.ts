@@ -2,7 +2,7 @@ import type { Session } from '@/database/Database';
 import { listColumns } from '@/database/sheets/columnRepository';
 import { countRows } from '@/database/sheets/rowRepository';
 import { findSheet } from '@/database/sheets/sheetRepository';
-import { listSampleRows, listTrendRows } from '@/database/trendRepository';
+import { listBestTimeCandidates, listSampleRows, listTrendRows } from '@/database/trendRepository';
 import { MAX_ROW_COUNT } from '@/domain/sheets/limits';
 import type { CellAddress, Column } from '@/domain/sheets/types';
 import {
@@ -17,7 +17,7 @@ import type { FieldColumns, TrendPoint } from '@/domain/trends/types';
 
 // The highlight is read again after every edit, so its work is bounded at any sheet size.
 const MAX_HIGHLIGHTED_COLUMN_COUNT = 12;
-const MAX_HIGHLIGHT_CELL_COUNT = MAX_ROW_COUNT;
+const MAX_HIGHLIGHT_CELL_COUNT = 2 * MAX_ROW_COUNT;
 
 const SPARKLINE_ROW_COUNT = 200;
 
@@ -72,8 +72,8 @@ export async function listBestTimeCells(session: Session, sheetId: string): Prom
 
   const cells: CellAddress[] = [];
   for (const timeColumn of resultColumns.slice(0, columnCount)) {
-    const query = { timeColumn, fields: { event: fields.event } };
-    const points = createTrendPoints(await listTrendRows(session, sheetId, query));
+    const rows = await listBestTimeCandidates(session, sheetId, { timeColumn, fields });
+    const points = createTrendPoints(rows);
     cells.push(...listEventBests(points).map(({ row }) => ({ row, col: timeColumn.key })));
   }
   return cells;

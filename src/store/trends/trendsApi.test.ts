@@ -1,5 +1,8 @@
+import * as fc from 'fast-check';
+
 import { stopwatchRuns } from '@/database/schema/results';
 import { setRowMarker } from '@/database/sheets/rowRepository';
+import { formatSeconds, formatTime } from '@/domain/format/formatTime';
 import { createRoleColumn } from '@/domain/sheets/columns';
 import { SHEET_TEMPLATES } from '@/domain/sheets/templates';
 import { addTestSheet, editTestSheet } from '@dev/testing/addTestSheet';
@@ -135,6 +138,25 @@ describe('getBestTimeCells', () => {
     await editTestSheet(app, sheet.id, edit);
 
     expect(await getBestTimeCells(sheet.id)).toEqual([{ row: 1, col: 2 }]);
+  });
+
+  it('finds the lowest time among any mix of canonical and typed times', async () => {
+    const timeMs = fc.oneof(fc.nat(5), fc.nat(1_200_000), fc.nat(7_200_000));
+    const results = fc.array(fc.record({ timeMs, isCanonical: fc.boolean() }), { minLength: 1 });
+
+    await fc.assert(
+      fc.asyncProperty(results, async (times) => {
+        const sheet = await addTestSheet(app, {
+          columns: [createRoleColumn('time')],
+          rows: times.map((time) => [(time.isCanonical ? formatTime : formatSeconds)(time.timeMs)]),
+        });
+        const bestMs = Math.min(...times.map((time) => time.timeMs));
+        const expectedRows = sheet.rowKeys.filter((_row, index) => times[index].timeMs === bestMs);
+
+        expect((await getBestTimeCells(sheet.id)).map(({ row }) => row)).toEqual(expectedRows);
+      }),
+      { seed: 1, numRuns: 60 },
+    );
   });
 
   it('returns a best time per column of a sheet with one column per event', async () => {
