@@ -44,8 +44,17 @@ export function EditorPanel({
 }
 
 const styles = StyleSheet.create({
-  bottom: { flexShrink: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  right: { borderTopLeftRadius: radii.card, borderBottomLeftRadius: radii.card },
+  bottom: {
+    flexShrink: 1,
+    boxShadow: `0 -1px 0 ${colors.border}`,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  right: {
+    boxShadow: `-1px 0 0 ${colors.border}`,
+    borderTopLeftRadius: radii.card,
+    borderBottomLeftRadius: radii.card,
+  },
   sideContent: { width: SIDE_PANEL_WIDTH },
   content: { paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.sm },
 });

@@ -24,7 +24,11 @@ export function OpenVideoButton({ sheetId, address, isCompact }: OpenVideoButton
       onPress={() => router.navigate(`/video/${link.videoId}?markerId=${link.markerId}`)}
     >
       <Icon name="play" size={14} color="accentText" />
-      {!isCompact && <AppText variant="labelStrong">Open video</AppText>}
+      {!isCompact && (
+        <AppText variant="labelStrong" style={styles.label}>
+          Open video
+        </AppText>
+      )}
     </Touchable>
   );
 }
@@ -32,7 +36,8 @@ export function OpenVideoButton({ sheetId, address, isCompact }: OpenVideoButton
 const styles = StyleSheet.create({
   button: {
     minWidth: sizes.touchTarget,
-    height: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -43,4 +48,5 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  label: { flexShrink: 1 },
 });

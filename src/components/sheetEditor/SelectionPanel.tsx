@@ -3,15 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CellAddress } from '@/domain/sheets/types';
 import { getCellDisplay } from '@/domain/sheets/values/getCellDisplay';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useGetSheetHistoryQuery } from '@/store/sheets/sheetEditsApi';
 import { sizes, spacing } from '@/theme';
 
+import { CellNotes } from './CellNotes';
 import { EditorPanel } from './EditorPanel';
 import { OpenVideoButton } from './OpenVideoButton';
 import type { SelectedCell } from './useSelectedCell';
 import type { SheetEdits } from './useSheetEdits';
 import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
 
@@ -34,8 +35,16 @@ export function SelectionPanel({
   onAddRow,
 }: SelectionPanelProps): ReactNode {
   const { data: history } = useGetSheetHistoryQuery(sheetId);
+  const isLandscape = useIsLandscape();
   const display = getCellDisplay(cell?.value ?? '', cell?.type ?? 'text');
   const isProse = display.type === 'text' || display.text === '';
+  const notes = cell && (
+    <CellNotes
+      mismatchMessage={display.mismatchMessage}
+      comment={cell.comment}
+      onEditComment={() => onComment(cell.address)}
+    />
+  );
 
   return (
     <EditorPanel testID="selection-panel">
@@ -68,6 +77,7 @@ export function SelectionPanel({
             Tap a cell to edit it.{'\n'}Hold it to comment.
           </AppText>
         )}
+        {isLandscape && <View style={styles.inlineNotes}>{notes}</View>}
         {cell && (
           <OpenVideoButton sheetId={sheetId} address={cell.address} isCompact={history?.canRedo} />
         )}
@@ -97,32 +107,7 @@ export function SelectionPanel({
           onPress={onAddRow}
         />
       </View>
-      {display.mismatchMessage !== null && (
-        <View style={styles.note}>
-          <Icon name="alert-circle" size={15} color="error" />
-          <AppText variant="label" color="onSurfaceSecondary" style={styles.noteText}>
-            {display.mismatchMessage}
-          </AppText>
-        </View>
-      )}
-      {cell?.comment && (
-        <Touchable
-          aria-label={`Edit comment: ${cell.comment}`}
-          hitSlop={spacing.sm}
-          style={styles.note}
-          onPress={() => onComment(cell.address)}
-        >
-          <Icon name="chatbubble" size={15} color="warning" />
-          <AppText
-            variant="label"
-            color="onSurfaceSecondary"
-            numberOfLines={2}
-            style={styles.noteText}
-          >
-            {cell.comment}
-          </AppText>
-        </Touchable>
-      )}
+      {!isLandscape && notes}
     </EditorPanel>
   );
 }
@@ -134,7 +119,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  summary: { flex: 1 },
-  note: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  noteText: { flex: 1 },
+  summary: { flexGrow: 1, flexBasis: 92 },
+  inlineNotes: { flex: 2 },
 });

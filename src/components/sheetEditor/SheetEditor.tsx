@@ -1,5 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { EditTarget } from '@/domain/sheets/edits';
 import type { SheetLayout } from '@/domain/sheets/types';
@@ -19,6 +20,8 @@ type SheetEditorProps = { sheet: SheetLayout; initialSelection: EditTarget | nul
 
 export function SheetEditor({ sheet, initialSelection }: SheetEditorProps): ReactNode {
   const isLandscape = useIsLandscape();
+  // It leaves room only for a few rows and the field that is being typed in.
+  const hasLandscapeKeyboard = useKeyboardState((state) => state.isVisible) && isLandscape;
   const gridRef = useRef<SheetGridHandle>(null);
   const editor = useSheetEditor({
     sheet,
@@ -27,7 +30,11 @@ export function SheetEditor({ sheet, initialSelection }: SheetEditorProps): Reac
   });
   const { edits, find, gridHandlers, layoutColumn } = editor;
   const { selection, cell, input } = editor.cellEditing;
-  const isFinding = find.text !== null;
+
+  function renderHeader(): ReactNode {
+    if (find.text !== null) return <FindBar find={find} />;
+    return hasLandscapeKeyboard && input ? null : <SheetHeader sheet={sheet} editor={editor} />;
+  }
 
   function renderPanel(): ReactNode {
     if (cell && input) {
@@ -44,8 +51,7 @@ export function SheetEditor({ sheet, initialSelection }: SheetEditorProps): Reac
         />
       );
     }
-    // A landscape keyboard leaves room for the find bar and a few rows only.
-    if (isFinding && isLandscape) return null;
+    if (hasLandscapeKeyboard) return null;
     return (
       <SelectionPanel
         sheetId={sheet.id}
@@ -61,7 +67,7 @@ export function SheetEditor({ sheet, initialSelection }: SheetEditorProps): Reac
   return (
     <View style={[styles.fill, isLandscape && cell && input && styles.sideBySide]}>
       <View style={styles.fill}>
-        {isFinding ? <FindBar find={find} /> : <SheetHeader sheet={sheet} editor={editor} />}
+        {renderHeader()}
         <SheetGrid
           ref={gridRef}
           sheet={sheet}

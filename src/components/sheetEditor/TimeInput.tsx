@@ -9,12 +9,14 @@ import { sizes, spacing, textVariants } from '@/theme';
 import { type CellInputProps, getFieldProps } from './cellInputProps';
 import { SavePreview } from './SavePreview';
 import { type KeypadKey, TimeKeypad } from './TimeKeypad';
+import { useFieldFocus } from './useFieldFocus';
 import { AppText } from '../ui/AppText';
 import { TextField } from '../ui/TextField';
 import { Touchable } from '../ui/Touchable';
 
 /** The stored time is shown as the placeholder: a digit replaces it, and Delete edits its end. */
 export function TimeInput({ cell, input, onComment }: CellInputProps): ReactNode {
+  const fieldRef = useFieldFocus(cell.address, input.text);
   const storedText = getCellDisplay(cell.value, 'time').text;
   const typedText = input.text ?? '';
 
@@ -57,11 +59,10 @@ export function TimeInput({ cell, input, onComment }: CellInputProps): ReactNode
     <>
       <TextField
         {...getFieldProps(cell, input)}
-        value={typedText}
+        ref={fieldRef}
         placeholder={input.text === null ? storedText : ''}
         // The field stays editable for pasting and for a hardware keyboard.
         showSoftInputOnFocus={false}
-        autoFocus
         caretHidden
         autoCorrect={false}
         maxFontSizeMultiplier={1}

@@ -12,7 +12,7 @@ export function getFieldProps(cell: SelectedCell, input: CellInput): DateFieldPr
     label: cell.title,
     isLabelHidden: true,
     testID: 'cell-input',
-    value: input.text ?? cell.value,
+    value: input.text ?? '',
     errorMessage: input.errorMessage,
     maxLength: MAX_CELL_TEXT_LENGTH,
     returnKeyType: 'next',

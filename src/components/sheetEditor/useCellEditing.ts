@@ -79,6 +79,18 @@ export function useCellEditing({
     setDraft({ address, text: null, type: chosenType, isSubmitted: false });
   }
 
+  // Typing continues while the row is written. Until then the draft has no cell to be saved to.
+  const [continueInNewRow, isAddingRow] = useExclusiveAction(
+    async (col: number, newType: ColumnType) => {
+      updateDraft({ text: '', type: newType });
+      const result = await edits.applyEdit({ kind: 'insertRow' });
+      if (!result?.row) return setDraft(null);
+      const address = { row: result.row, col };
+      onSelect(address);
+      updateDraft({ address });
+    },
+  );
+
   /** Nothing waits for this write, so a failure offers the text again in a dialog. */
   async function writeText(valueType: ColumnType): Promise<void> {
     if (!cell || text === null) return;
@@ -95,10 +107,11 @@ export function useCellEditing({
   }
 
   function saveDraft(): void {
-    if (errorMessage === null) writeText(type);
+    if (errorMessage === null && !isAddingRow) writeText(type);
   }
 
   function validateAndSave(): boolean {
+    if (isAddingRow) return false;
     saveDraft();
     if (errorMessage === null) return true;
     haptics.playFeedback('error');
@@ -124,22 +137,26 @@ export function useCellEditing({
 
   // Valid text takes no await, so moving to another cell keeps the field and the keyboard open.
   async function finishEditing(nextAction?: () => unknown): Promise<void> {
+    if (isAddingRow) return;
     if (errorMessage !== null && !(await resolveInvalidText())) return;
     saveDraft();
     setDraft(null);
     nextAction?.();
   }
 
-  const [openNextCell] = useExclusiveAction(async ({ column, rowIndex, value }: SelectedCell) => {
-    let row: number | null = sheet.rowKeys[rowIndex + 1] ?? null;
-    if (row === null && (text ?? value).trim() !== '') {
-      row = (await edits.applyEdit({ kind: 'insertRow' }))?.row ?? null;
-    }
+  function moveToNextRow(): void {
+    if (!cell || !validateAndSave()) return;
+    const { column, rowIndex, value } = cell;
     // In a time or date column, another type is an exception for one cell.
-    const nextType = column.type === 'text' ? draft?.type : null;
-    if (row === null) setDraft(null);
-    else openEditor({ row, col: column.key }, nextType);
-  });
+    const nextType = (column.type === 'text' && draft?.type) || null;
+    if (rowIndex + 1 < sheet.rowKeys.length) {
+      openEditor({ row: sheet.rowKeys[rowIndex + 1], col: column.key }, nextType);
+    } else if ((text ?? value).trim() !== '') {
+      continueInNewRow(column.key, nextType ?? column.type);
+    } else {
+      setDraft(null);
+    }
+  }
 
   function changeType(newType: ColumnType): void {
     // Choosing a type for a flagged value counts as an edit, which resolves the flag.
@@ -157,7 +174,7 @@ export function useCellEditing({
     changeText: (newText) => updateDraft({ text: newText }),
     changeType,
     submitText: () => validateAndSave() && setDraft(null),
-    moveToNextRow: () => cell && validateAndSave() && openNextCell(cell),
+    moveToNextRow,
   };
   return { selection, cell, input, openEditor, finishEditing, saveDraft };
 }

@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { type ColumnFrame, ROW_HEIGHT } from '@/domain/grid/gridGeometry';
 import type { Column } from '@/domain/sheets/types';
@@ -20,18 +20,19 @@ export type ColumnHandlers = {
 
 type GridHeaderProps = ColumnHandlers & {
   viewport: GridViewport;
+  scrollOffset: SharedValue<number>;
   selectedColumnKey: number | null;
 };
 
 /** The column titles. They follow the horizontal scroll offset on the UI thread. */
 export function GridHeader({
   viewport,
+  scrollOffset,
   selectedColumnKey,
   onPressColumn,
   onAddColumn,
   onResizeColumn,
 }: GridHeaderProps): ReactNode {
-  const { scrollOffset } = viewport.horizontalAxis;
   const scrollStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: -scrollOffset.get() }],
   }));

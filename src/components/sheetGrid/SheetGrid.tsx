@@ -1,6 +1,6 @@
 import { memo, type ReactNode, type Ref, useImperativeHandle } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useSharedValue } from 'react-native-reanimated';
 
 import { ROW_HEIGHT } from '@/domain/grid/gridGeometry';
 import type { EditTarget } from '@/domain/sheets/edits';
@@ -49,6 +49,7 @@ export const SheetGrid = memo(function SheetGrid({
   const viewport = useGridViewport(sheet, selection);
   const { frames, frameRange, rowRange, horizontalAxis, verticalAxis } = viewport;
   const { isError, refetch, ...content } = useGridContent(sheet, frames, rowRange, frameRange);
+  const horizontalOffset = useSharedValue(0);
   useImperativeHandle(ref, () => ({ scrollToTop: () => verticalAxis.scrollToOffset(0) }));
 
   const { rowKeys } = sheet;
@@ -66,6 +67,7 @@ export const SheetGrid = memo(function SheetGrid({
     <View style={styles.grid} testID="sheet-grid">
       <GridHeader
         viewport={viewport}
+        scrollOffset={horizontalOffset}
         selectedColumnKey={selection?.col ?? null}
         {...columnHandlers}
       />
@@ -93,6 +95,7 @@ export const SheetGrid = memo(function SheetGrid({
             bounces={false}
             showsHorizontalScrollIndicator={false}
             scrollsToTop={false}
+            scrollViewOffset={horizontalOffset}
             {...horizontalAxis.scrollViewProps}
           >
             <GridPane

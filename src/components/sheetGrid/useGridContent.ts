@@ -1,6 +1,9 @@
+import { useMemo } from 'react';
+
 import { type ColumnFrames, extendToBlocks, type IndexRange } from '@/domain/grid/gridGeometry';
 import type { CellWindow, SheetLayout } from '@/domain/sheets/types';
 import { useGetCellWindowQuery } from '@/store/sheets/sheetsApi';
+import { useGetBestTimeCellsQuery } from '@/store/trends/trendsApi';
 
 const ROW_BLOCK_SIZE = 24;
 const COLUMN_BLOCK_SIZE = 4;
@@ -33,5 +36,16 @@ export function useGridContent(
     columnKeys: windowFrames.map((frame) => frame.column.key),
   });
 
-  return { cellWindow, bestTimeColumnKeysByRow: new Map(), isError, refetch };
+  const { data: bestTimeCells } = useGetBestTimeCellsQuery(sheet.id, {
+    selectFromResult: ({ data }) => ({ data }),
+  });
+  const bestTimeColumnKeysByRow = useMemo(() => {
+    const columnKeysByRow = new Map<number, number[]>();
+    for (const { row, col } of bestTimeCells ?? []) {
+      columnKeysByRow.set(row, [...(columnKeysByRow.get(row) ?? []), col]);
+    }
+    return columnKeysByRow;
+  }, [bestTimeCells]);
+
+  return { cellWindow, bestTimeColumnKeysByRow, isError, refetch };
 }

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+
+type CellNotesProps = {
+  mismatchMessage: string | null;
+  comment: string | null;
+  onEditComment(): void;
+};
+
+/** Why the selected cell is flagged, and its comment. */
+export function CellNotes({ mismatchMessage, comment, onEditComment }: CellNotesProps): ReactNode {
+  return (
+    <>
+      {mismatchMessage !== null && (
+        <View style={styles.note}>
+          <Icon name="alert-circle" size={15} color="error" />
+          <AppText variant="label" color="onSurfaceSecondary" style={styles.text}>
+            {mismatchMessage}
+          </AppText>
+        </View>
+      )}
+      {comment !== null && (
+        <Touchable
+          aria-label={`Edit comment: ${comment}`}
+          hitSlop={spacing.sm}
+          style={styles.note}
+          onPress={onEditComment}
+        >
+          <Icon name="chatbubble" size={15} color="warning" />
+          <AppText variant="label" color="onSurfaceSecondary" numberOfLines={2} style={styles.text}>
+            {comment}
+          </AppText>
+        </Touchable>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+});
