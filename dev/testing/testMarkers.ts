@@ -16,10 +16,11 @@ export function createTestMarkers(markerFields: MarkerFields[], videoId = 'video
   }));
 }
 
-/** Returns a start at 0 and `markerCount - 1` finishes on the frames of the 50 fps race clip. */
-export function generateMarkerFields(markerCount: number): MarkerFields[] {
-  return Array.from({ length: markerCount }, (_, index) => [
-    index === 0 ? 'start' : 'finish',
-    (index % 700) * 20,
+/** Returns a start at 0, then finishes that cycle over 500 consecutive frames of a 50 fps clip. */
+export function generateMarkerFields(markerCount: number, firstFrameIndex = 1): MarkerFields[] {
+  const finishes = Array.from({ length: markerCount - 1 }, (_, index): MarkerFields => [
+    'finish',
+    (firstFrameIndex + (index % 500)) * 20,
   ]);
+  return [['start', 0], ...finishes];
 }

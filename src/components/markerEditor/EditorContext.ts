@@ -20,8 +20,6 @@ export type EditorContextValue = {
   edits: MarkerEdits;
   /** The marker that the results scroll to: the one added last, or the one in the link. */
   focusedMarker: Marker | null;
-  seekToMarker(marker: Marker): void;
-  openMarkerSheet(marker: Marker): void;
 };
 
 export const EditorContext = createContext<EditorContextValue | null>(null);

@@ -8,11 +8,13 @@ import { useTransportState } from '@/hooks/useTransportState';
 import { useEditorContext } from './EditorContext';
 import { getMarkerTitle } from './getMarkerTitle';
 import { MARKER_APPEARANCES } from './markerAppearances';
+import { useMarkerNavigation } from './MarkerNavigationContext';
 import { VideoToolButton } from '../player/VideoToolButton';
 
 /** Names the newest marker on the current frame, if there is one, and opens it for editing. */
 export function MarkerBadge(): ReactNode {
-  const { markers, finishResults, lapResults, player, openMarkerSheet } = useEditorContext();
+  const { markers, finishResults, lapResults, player } = useEditorContext();
+  const { openMarkerSheet } = useMarkerNavigation();
   const markersByFrameIndex = useMemo(
     () =>
       new Map<number, Marker>(

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { memo, type ReactNode, useCallback, useMemo, useState } from 'react';
 
 import { getNearestFrameIndex } from '@/domain/timing/frameTable';
 import { findStartMarker } from '@/domain/timing/markers';
@@ -13,6 +13,7 @@ import { useTimingActivity } from '@/hooks/useTimingActivity';
 import { EditorContext, type EditorContextValue } from './EditorContext';
 import { EditorLayout } from './EditorLayout';
 import { MARKER_APPEARANCES } from './markerAppearances';
+import { type MarkerNavigation, MarkerNavigationContext } from './MarkerNavigationContext';
 import { MarkerSheet } from './MarkerSheet';
 import { useMarkerEdits } from './useMarkerEdits';
 import { SheetPickerProvider } from '../sheetPicker/SheetPickerProvider';
@@ -28,7 +29,7 @@ type MarkerEditorProps = {
   isStartRequested: boolean;
 };
 
-export function MarkerEditor({
+export const MarkerEditor = memo(function MarkerEditor({
   video,
   frameTable,
   markers,
@@ -69,17 +70,26 @@ export function MarkerEditor({
     player,
     edits,
     focusedMarker,
-    seekToMarker: ({ timeMs }) => player.seekToFrame(getNearestFrameIndex(frameTable, timeMs)),
-    openMarkerSheet(marker) {
-      player.pause();
-      setSheetMarker(marker);
-    },
   };
+  const navigation = useMemo(
+    (): MarkerNavigation => ({
+      transport: player,
+      seekToMarker: ({ timeMs }) =>
+        player.seekToFrame(getNearestFrameIndex(player.frameTable, timeMs)),
+      openMarkerSheet(marker) {
+        player.pause();
+        setSheetMarker(marker);
+      },
+    }),
+    [player],
+  );
 
   return (
     <EditorContext value={contextValue}>
       <SheetPickerProvider videoId={video.id}>
-        <EditorLayout isStartRequested={isStartRequested} />
+        <MarkerNavigationContext value={navigation}>
+          <EditorLayout isStartRequested={isStartRequested} />
+        </MarkerNavigationContext>
       </SheetPickerProvider>
       {sheetMarker && (
         <Overlay>
@@ -91,4 +101,4 @@ export function MarkerEditor({
       )}
     </EditorContext>
   );
-}
+});

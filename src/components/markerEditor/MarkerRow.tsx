@@ -6,7 +6,7 @@ import type { Marker } from '@/domain/timing/types';
 import { useTransportState } from '@/hooks/useTransportState';
 import { colors, sizes, spacing } from '@/theme';
 
-import { useEditorContext } from './EditorContext';
+import { useMarkerNavigation } from './MarkerNavigationContext';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
@@ -15,9 +15,9 @@ export const EDIT_BUTTON_INSET = 32;
 
 /** A component of its own, so that a step onto or off the marker does not re-render the row. */
 function CurrentFrameHighlight({ marker }: { marker: Marker }): ReactNode {
-  const { player } = useEditorContext();
-  const frameIndex = getNearestFrameIndex(player.frameTable, marker.timeMs);
-  const isCurrent = useTransportState(player, (state) => state.frameIndex === frameIndex);
+  const { transport } = useMarkerNavigation();
+  const frameIndex = getNearestFrameIndex(transport.frameTable, marker.timeMs);
+  const isCurrent = useTransportState(transport, (state) => state.frameIndex === frameIndex);
   return isCurrent ? <View testID="current-row" style={styles.highlight} /> : null;
 }
 
@@ -25,7 +25,7 @@ type MarkerRowProps = { marker: Marker; title: string; testID: string; children:
 
 /** A row of the results with its edit button. It is highlighted while its frame is displayed. */
 export function MarkerRow({ marker, title, testID, children }: MarkerRowProps): ReactNode {
-  const { openMarkerSheet } = useEditorContext();
+  const { openMarkerSheet } = useMarkerNavigation();
   return (
     <View testID={testID} style={styles.row}>
       <CurrentFrameHighlight marker={marker} />

@@ -1,11 +1,12 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import type { FinishResult, LapResult } from '@/domain/timing/results';
 import { spacing } from '@/theme';
 
-import { useEditorContext } from './EditorContext';
 import { MARKER_APPEARANCES } from './markerAppearances';
+import { useMarkerNavigation } from './MarkerNavigationContext';
 import { MarkerRow } from './MarkerRow';
 import { createResultRow, type ResultColumn } from './resultRows';
 import { AppText } from '../ui/AppText';
@@ -13,8 +14,12 @@ import { Touchable } from '../ui/Touchable';
 
 type ResultRowProps = { result: FinishResult | LapResult; columns: ResultColumn[] };
 
-export function ResultRow({ result, columns }: ResultRowProps): ReactNode {
-  const { seekToMarker, openMarkerSheet } = useEditorContext();
+function arePropsEqual(previous: ResultRowProps, next: ResultRowProps): boolean {
+  return previous.columns === next.columns && shallowEqual(previous.result, next.result);
+}
+
+export const ResultRow = memo(function ResultRow({ result, columns }: ResultRowProps): ReactNode {
+  const { seekToMarker, openMarkerSheet } = useMarkerNavigation();
   const { marker, ordinal, title, isLastLap, values } = createResultRow(result);
   const valueLabels = columns.map((column, index) => `${column.title} ${values[index]}`);
 
@@ -73,7 +78,7 @@ export function ResultRow({ result, columns }: ResultRowProps): ReactNode {
       </Touchable>
     </MarkerRow>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   nameCell: {

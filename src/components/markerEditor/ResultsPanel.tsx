@@ -50,7 +50,7 @@ export function ResultsPanel({ style }: { style: StyleProp<ViewStyle> }): ReactN
               onPress={() => setSelectedKind(kind)}
             >
               <AppText
-                variant={kind === selectedKind ? 'bodyStrong' : 'body'}
+                variant={kind === selectedKind ? 'labelStrong' : 'label'}
                 color={kind === selectedKind ? 'onSurface' : 'onSurfaceMuted'}
                 numberOfLines={1}
               >
@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.xs,
   },
 });

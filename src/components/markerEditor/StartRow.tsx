@@ -6,13 +6,15 @@ import { spacing } from '@/theme';
 
 import { useEditorContext } from './EditorContext';
 import { MARKER_APPEARANCES } from './markerAppearances';
+import { useMarkerNavigation } from './MarkerNavigationContext';
 import { MarkerRow } from './MarkerRow';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
 export function StartRow(): ReactNode {
-  const { start, player, seekToMarker } = useEditorContext();
+  const { start, player } = useEditorContext();
+  const { seekToMarker } = useMarkerNavigation();
   if (!start) return null;
 
   const { name, icon, color } = MARKER_APPEARANCES.start;

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { memo, type ReactNode, useEffect, useRef } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { getLocalFrameIntervalMs } from '@/domain/timing/frameTable';
@@ -47,7 +47,11 @@ type FrameButtonProps = {
 };
 
 /** A tap steps one frame, and holding repeats. */
-export function FrameButton({ transport, direction, style }: FrameButtonProps): ReactNode {
+export const FrameButton = memo(function FrameButton({
+  transport,
+  direction,
+  style,
+}: FrameButtonProps): ReactNode {
   const { sign, icon, label } = DIRECTIONS[direction];
   const stopRepeatingRef = useRef<(() => void) | null>(null);
 
@@ -73,7 +77,7 @@ export function FrameButton({ transport, direction, style }: FrameButtonProps): 
       <Icon name={icon} size={24} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { type ReactNode, useRef, useState } from 'react';
+import { memo, type ReactNode, useRef, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -33,7 +33,7 @@ function getFrameIndex(transport: Transport): number {
 type JogWheelProps = { transport: Transport; style?: StyleProp<ViewStyle> };
 
 /** Dragging right advances one frame per tick. Screen readers use the frame buttons instead. */
-export function JogWheel({ transport, style }: JogWheelProps): ReactNode {
+export const JogWheel = memo(function JogWheel({ transport, style }: JogWheelProps): ReactNode {
   const { haptics } = useServices();
   const [width, setWidth] = useState(0);
   const lastStepXRef = useRef(0);
@@ -87,7 +87,7 @@ export function JogWheel({ transport, style }: JogWheelProps): ReactNode {
       </GestureDetector>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   wheel: {

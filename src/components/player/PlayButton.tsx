@@ -1,11 +1,15 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useTransportState } from '@/hooks/useTransportState';
 
 import type { Transport } from './Transport';
 import { IconButton } from '../ui/IconButton';
 
-export function PlayButton({ transport }: { transport: Transport }): ReactNode {
+export const PlayButton = memo(function PlayButton({
+  transport,
+}: {
+  transport: Transport;
+}): ReactNode {
   const isPlaying = useTransportState(transport, (state) => state.isPlaying);
 
   function startPlayback(): void {
@@ -23,4 +27,4 @@ export function PlayButton({ transport }: { transport: Transport }): ReactNode {
       onPress={() => (isPlaying ? transport.pause() : startPlayback())}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useDialogs } from '@/hooks/useDialogs';
 import { useTransportState } from '@/hooks/useTransportState';
@@ -8,7 +8,11 @@ import { Chip } from '../ui/Chip';
 
 const PLAYBACK_SPEEDS = [0.25, 0.5, 1, 1.5, 2];
 
-export function SpeedButton({ transport }: { transport: Transport }): ReactNode {
+export const SpeedButton = memo(function SpeedButton({
+  transport,
+}: {
+  transport: Transport;
+}): ReactNode {
   const { showMenu } = useDialogs();
   const currentSpeed = useTransportState(transport, (state) => state.speed);
 
@@ -31,4 +35,4 @@ export function SpeedButton({ transport }: { transport: Transport }): ReactNode 
       onPress={showSpeedMenu}
     />
   );
-}
+});

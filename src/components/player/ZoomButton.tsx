@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -9,7 +9,11 @@ import { clampZoom } from './zoomGeometry';
 const SCALE_STEPS = [2, 4];
 
 /** Shows the scale, and cycles it through 1×, 2× and 4×. */
-export function ZoomButton({ videoZoom }: { videoZoom: VideoZoom }): ReactNode {
+export const ZoomButton = memo(function ZoomButton({
+  videoZoom,
+}: {
+  videoZoom: VideoZoom;
+}): ReactNode {
   const { zoom, layout } = videoZoom;
   const [scale, setScale] = useState(1);
   useAnimatedReaction(
@@ -29,4 +33,4 @@ export function ZoomButton({ videoZoom }: { videoZoom: VideoZoom }): ReactNode {
       onPress={() => zoom.set(clampZoom({ ...zoom.get(), scale: nextScale }, layout))}
     />
   );
-}
+});
