@@ -10,18 +10,18 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { formatShortDate, formatTimeOfDay } from '@/domain/format/formatDate';
 import { useTodayStartMs } from '@/hooks/useTodayStartMs';
+import { useVideoList } from '@/hooks/useVideoList';
 import { useGetSoloSessionQuery } from '@/store/solo/soloApi';
-import { useListVideosQuery } from '@/store/videos/videosApi';
 
 export function SoloResultScreen(): ReactNode {
   const { sessionId } = useLocalSearchParams<{ sessionId: string }>();
   const todayStartMs = useTodayStartMs();
   const sessionQuery = useGetSoloSessionQuery(sessionId);
-  const videosQuery = useListVideosQuery();
+  const videosQuery = useVideoList();
   const soloSession = sessionQuery.data;
 
   function renderContent(): ReactNode {
-    const failedQuery = [sessionQuery, videosQuery].find((query) => query.isError);
+    const failedQuery = [sessionQuery, videosQuery].find((query) => query.error);
     if (failedQuery) {
       return (
         <ErrorState

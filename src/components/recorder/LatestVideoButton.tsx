@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useListVideosQuery } from '@/store/videos/videosApi';
+import { useVideoList } from '@/hooks/useVideoList';
 import { colors, sizes } from '@/theme';
 
 import { Touchable } from '../ui/Touchable';
 import { VideoThumbnail } from '../videos/VideoThumbnail';
 
 export function LatestVideoButton(): ReactNode {
-  const latestVideo = useListVideosQuery().data?.at(0);
+  const latestVideo = useVideoList().data?.at(0);
   if (!latestVideo) return null;
   return (
     <Touchable
