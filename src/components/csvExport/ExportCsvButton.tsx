@@ -7,7 +7,16 @@ import { CsvExportPanel } from './CsvExportPanel';
 import { IconButton } from '../ui/IconButton';
 import { Overlay } from '../ui/Overlay';
 
-export function ExportCsvButton({ sheetId }: { sheetId: string }): ReactNode {
+type ExportCsvButtonProps = {
+  sheetId: string;
+  /** Saves a value that is being typed, so that it is exported, and then calls `onFinished`. */
+  finishEditing?(onFinished: () => void): unknown;
+};
+
+export function ExportCsvButton({
+  sheetId,
+  finishEditing = (onFinished) => onFinished(),
+}: ExportCsvButtonProps): ReactNode {
   const runWithAccess = usePremiumGate();
   const [isPanelOpen, setIsPanelOpen] = useState(false);
 
@@ -18,7 +27,12 @@ export function ExportCsvButton({ sheetId }: { sheetId: string }): ReactNode {
 
   return (
     <>
-      <IconButton icon="share-outline" label="Export CSV" testID="export-csv" onPress={openPanel} />
+      <IconButton
+        icon="share-outline"
+        label="Export CSV"
+        testID="export-csv"
+        onPress={() => finishEditing(openPanel)}
+      />
       {isPanelOpen && (
         <Overlay>
           <CsvExportPanel sheetId={sheetId} onClose={() => setIsPanelOpen(false)} />

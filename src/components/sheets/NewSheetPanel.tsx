@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { normalizeName, validateOptionalName } from '@/domain/names';
 import { createUniqueName } from '@/domain/sheets/sheetNames';
 import { SHEET_TEMPLATE_IDS, type SheetTemplateId } from '@/domain/sheets/templates';
-import { useDialogs } from '@/hooks/useDialogs';
+import { useConfirmedClose } from '@/hooks/useConfirmedClose';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useCreateSheetMutation } from '@/store/sheets/sheetsApi';
 
@@ -42,7 +42,6 @@ export function NewSheetPanel({
   onCreated,
   onClose,
 }: NewSheetPanelProps): ReactNode {
-  const dialogs = useDialogs();
   const [createSheet] = useCreateSheetMutation();
   const [typedName, setTypedName] = useState('');
   const [templateId, setTemplateId] = useState<SheetTemplateId>('raceResults');
@@ -59,17 +58,7 @@ export function NewSheetPanel({
     if (sheet) onCreated(sheet.id);
   });
 
-  const [requestClose] = useExclusiveAction(async () => {
-    const canClose =
-      !hasTypedName ||
-      (await dialogs.showConfirmation({
-        title: 'Discard this sheet?',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (canClose) onClose();
-  });
+  const requestClose = useConfirmedClose(hasTypedName, onClose);
 
   return (
     <BottomSheet

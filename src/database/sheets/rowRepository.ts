@@ -1,4 +1,4 @@
-import { and, eq, gte, max, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, gte, type SQL, sql } from 'drizzle-orm';
 
 import { MissingTargetError } from '@/domain/sheets/errors';
 import { assertRowCount } from '@/domain/sheets/limits';
@@ -17,11 +17,11 @@ function matchRow(sheetId: string, rowKey: number): SQL | undefined {
 }
 
 export async function countRows(session: Session, sheetId: string): Promise<number> {
-  const [{ lastIndex }] = await session
-    .select({ lastIndex: max(sheetRows.index) })
+  const [{ rowCount }] = await session
+    .select({ rowCount: count() })
     .from(sheetRows)
     .where(eq(sheetRows.sheetId, sheetId));
-  return lastIndex === null ? 0 : lastIndex + 1;
+  return rowCount;
 }
 
 /** Returns the keys in display order. */

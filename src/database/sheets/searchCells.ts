@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import { MAX_CELL_TEXT_LENGTH, MAX_MATCH_COUNT } from '@/domain/sheets/limits';
+import { MAX_CELL_TEXT_LENGTH, MAX_MATCH_COUNT, MAX_ROW_COUNT } from '@/domain/sheets/limits';
 import { type CellAddress, COLUMN_TYPES } from '@/domain/sheets/types';
 import { parseCellValue } from '@/domain/sheets/values/parseCellValue';
 
@@ -41,16 +41,19 @@ export async function searchCells(
   if (text === '' || text.length > MAX_CELL_TEXT_LENGTH) return { matches: [], isTruncated: false };
 
   const pattern = createGlobPattern(text);
-  // CROSS JOIN fixes the join order, so the scan follows the row order and stops at the limit.
+  // The inner LIMIT keeps the row order and CROSS JOIN the join order, so the scan can end early.
   const matches = await selectJson<CellAddress[]>(
     session,
     sql`SELECT json_group_array(json_object('row', row, 'col', col)) FROM (
-          SELECT row, col FROM sheet_rows
-          CROSS JOIN cells ON cells.sheet_id = ${sheetId} AND row = sheet_rows.key
-          CROSS JOIN sheet_columns ON sheet_columns.sheet_id = ${sheetId} AND sheet_columns.key = col
-          WHERE sheet_rows.sheet_id = ${sheetId} AND (
-            value GLOB ${pattern} OR comment GLOB ${pattern} OR value IN ${listCanonicalValues(text)})
-          ORDER BY sheet_rows."index", sheet_columns."index"
+          SELECT row, col FROM (
+            SELECT key, "index" FROM sheet_rows WHERE sheet_id = ${sheetId}
+            ORDER BY "index" LIMIT ${MAX_ROW_COUNT}) AS ordered_rows
+          CROSS JOIN cells ON cells.sheet_id = ${sheetId} AND row = ordered_rows.key
+          CROSS JOIN sheet_columns
+            ON sheet_columns.sheet_id = ${sheetId} AND sheet_columns.key = col
+          WHERE value GLOB ${pattern} OR comment GLOB ${pattern}
+            OR value IN ${listCanonicalValues(text)}
+          ORDER BY ordered_rows."index", sheet_columns."index"
           LIMIT ${MAX_MATCH_COUNT + 1})`,
   );
   return {

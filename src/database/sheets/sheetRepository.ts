@@ -31,9 +31,7 @@ export function listSheets(session: Session): Promise<SheetSummary[]> {
   return session
     .select({
       ...sheetFields,
-      rowCount: sql<number>`(
-        SELECT coalesce(max("index") + 1, 0) FROM sheet_rows WHERE sheet_id = sheets.id)`,
-      columnCount: sql<number>`(SELECT count(*) FROM sheet_columns WHERE sheet_id = sheets.id)`,
+      rowCount: sql<number>`(SELECT count(*) FROM sheet_rows WHERE sheet_id = sheets.id)`,
     })
     .from(sheets)
     .orderBy(desc(sheets.isManualLog), desc(sheets.updatedAt), desc(sql`rowid`));

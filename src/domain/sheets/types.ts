@@ -25,7 +25,7 @@ export type Sheet = {
   isFirstColumnPinned: boolean;
 };
 
-export type SheetSummary = Sheet & { rowCount: number; columnCount: number };
+export type SheetSummary = Sheet & { rowCount: number };
 
 export type Column = {
   /** Identifies the column within its sheet. It never changes and is never reused. */
