@@ -115,7 +115,6 @@ CREATE TABLE `sheet_rows` (
 	FOREIGN KEY (`sheet_id`) REFERENCES `sheets`(`id`) ON UPDATE no action ON DELETE cascade
 ) WITHOUT ROWID;
 --> statement-breakpoint
-CREATE INDEX `sheet_rows_order` ON `sheet_rows` (`sheet_id`,`index`);--> statement-breakpoint
 CREATE TABLE `sheets` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
