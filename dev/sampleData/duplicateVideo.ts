@@ -16,8 +16,6 @@ async function copyFile(files: FileStorage, sourcePath: string, paths: string[])
 /** Adds `copyCount` older copies of a video, six a day, each with its own files and markers. */
 export function duplicateVideo(videoId: string, copyCount: number): AppThunk {
   return async (dispatch, _getState, { services: { crypto, files }, database }) => {
-    // The source's thumbnail may still be in progress.
-    await Promise.all(dispatch(videosApi.util.getRunningMutationsThunk()));
     const source = await database.read((session) => getVideo(session, videoId));
     const copyIds = Array.from({ length: copyCount }, () => crypto.createUuid());
     const copies = copyIds.map((id, index): Video => ({

@@ -5,7 +5,7 @@ import { getVideo } from '@/database/videoRepository';
 import { getClipFilePath } from '@/domain/video/clipPaths';
 import type { Video } from '@/domain/video/types';
 import { saveClip } from '@/store/videos/saveClip';
-import { videosApi } from '@/store/videos/videosApi';
+import { saveThumbnail } from '@/store/videos/saveThumbnail';
 
 import { getClipPath } from './getClipPath';
 import type { TestApp } from './startTestApp';
@@ -19,7 +19,7 @@ export async function addTestVideo(
   const videoId = overrides.id ?? services.crypto.createUuid();
   const path = getClipFilePath(videoId, clipName.endsWith('.mov') ? 'mov' : 'mp4');
   await services.files.copyFromUri(getClipPath(clipName), path);
-  await store.dispatch(
+  const savedVideo = await store.dispatch(
     saveClip({
       videoId,
       path,
@@ -30,6 +30,7 @@ export async function addTestVideo(
           .where(eq(videos.id, videoId)),
     }),
   );
-  await Promise.all(store.dispatch(videosApi.util.getRunningMutationsThunk()));
+  // saveClip does not wait for its thumbnail.
+  await store.dispatch(saveThumbnail(savedVideo));
   return database.read((session) => getVideo(session, videoId));
 }

@@ -10,6 +10,7 @@ import type { Video } from '@/domain/video/types';
 import type { AppThunk } from '../types';
 import { readClipFile } from '../videos/readClipFile';
 import { saveClip } from '../videos/saveClip';
+import { saveThumbnail } from '../videos/saveThumbnail';
 import { videosApi } from '../videos/videosApi';
 
 /** Applies `backup` to the video's row, unless that has newer edits. Resolves to null without a row. */
@@ -51,6 +52,6 @@ export function saveDownloadedClip(backup: RemoteBackup): AppThunk {
       (await dispatch(insertRestoredVideo(backup)));
     await services.files.moveFile(getDownloadFilePath(video.id), video.localUri);
     dispatch(videosApi.util.invalidateTags([{ type: 'Markers', id: video.id }]));
-    void dispatch(videosApi.endpoints.saveThumbnail.initiate(video, { track: false }));
+    void dispatch(saveThumbnail(video));
   };
 }

@@ -4,6 +4,7 @@ import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
 import { listStoredPaths, listStoredVideos } from '@dev/testing/videoLibrary';
 
 import { importVideo } from './importVideo';
+import { videosApi } from './videosApi';
 
 let app: TestApp;
 
@@ -84,4 +85,15 @@ it('stores nothing if the database write fails', async () => {
   await expect(importClip('numbered/ntsc.mp4')).rejects.toThrow('SQLITE_FULL');
 
   await expectEmptyLibrary();
+});
+
+it('updates the cached list without waiting for the thumbnail', async () => {
+  const { listVideos } = videosApi.endpoints;
+  jest.spyOn(app.services.thumbnails, 'createThumbnail').mockReturnValue(new Promise(() => {}));
+  await app.store.dispatch(listVideos.initiate());
+
+  await importClip('numbered/ntsc.mp4');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listVideos.select()(app.store.getState()).data).toMatchObject([{ thumbnailPath: null }]);
 });

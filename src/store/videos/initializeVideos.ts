@@ -6,7 +6,7 @@ import type { AppThunk } from '../types';
 import { completeFileDeletions } from './deleteVideo';
 import { emptyDirectory } from './emptyDirectory';
 import { adoptOrphanedClip, listOrphanedClips } from './orphanedClips';
-import { videosApi } from './videosApi';
+import { saveThumbnail } from './saveThumbnail';
 
 /** Processes one file at a time, because each parse or decode holds a lot of memory. */
 function repairLibrary(orphanedClips: StoredFile[]): AppThunk {
@@ -16,7 +16,7 @@ function repairLibrary(orphanedClips: StoredFile[]): AppThunk {
       await dispatch(adoptOrphanedClip(clip)).catch(() => undefined);
     }
     for (const video of videosWithoutThumbnail) {
-      await dispatch(videosApi.endpoints.saveThumbnail.initiate(video, { track: false }));
+      await dispatch(saveThumbnail(video));
     }
   };
 }

@@ -6,6 +6,7 @@ import { createDefaultTitle } from '@/domain/video/videoTitles';
 
 import type { AppThunk } from '../types';
 import { type ClipFile, readClipFile } from './readClipFile';
+import { saveThumbnail } from './saveThumbnail';
 import { getVideoTags, videosApi } from './videosApi';
 
 export type SaveClipOptions = {
@@ -70,7 +71,7 @@ export function saveClip(options: SaveClipOptions): AppThunk<Promise<Video>> {
       await options.writeRelatedRows?.(session, video);
     });
     dispatch(videosApi.util.invalidateTags(getVideoTags(video.id)));
-    void dispatch(videosApi.endpoints.saveThumbnail.initiate(video, { track: false }));
+    void dispatch(saveThumbnail(video));
     return video;
   };
 }

@@ -2,23 +2,23 @@ import { setThumbnailPath } from '@/database/videoRepository';
 import { getThumbnailFilePath } from '@/domain/video/clipPaths';
 import type { Video } from '@/domain/video/types';
 
-import type { StoreContext } from '../types';
+import type { AppThunk } from '../types';
+import { getVideoTags, videosApi } from './videosApi';
 
-/** Stores the clip's middle frame. Resolves to false on failure, and the next launch retries. */
-export async function saveThumbnail(
-  video: Pick<Video, 'id' | 'localUri' | 'durationMs'>,
-  { services: { files, thumbnails }, database }: StoreContext,
-): Promise<boolean> {
-  const path = getThumbnailFilePath(video.id);
-  try {
-    const videoUri = files.getUri(video.localUri);
-    await files.moveFromUri(await thumbnails.createThumbnail(videoUri, video.durationMs / 2), path);
-    const videoExists = await database.write((session) =>
-      setThumbnailPath(session, video.id, path),
-    );
-    if (!videoExists) await files.deleteFile(path);
-    return videoExists;
-  } catch {
-    return false;
-  }
+/** Stores the clip's middle frame as its thumbnail. Never rejects. */
+export function saveThumbnail({ id: videoId, localUri, durationMs }: Video): AppThunk {
+  return async (dispatch, _getState, { services: { files, thumbnails }, database }) => {
+    const path = getThumbnailFilePath(videoId);
+    try {
+      const imageUri = await thumbnails.createThumbnail(files.getUri(localUri), durationMs / 2);
+      await files.moveFromUri(imageUri, path);
+      const videoExists = await database.write((session) =>
+        setThumbnailPath(session, videoId, path),
+      );
+      if (videoExists) dispatch(videosApi.util.invalidateTags(getVideoTags(videoId)));
+      else await files.deleteFile(path);
+    } catch {
+      // thumbnailPath stays null, so the next launch retries.
+    }
+  };
 }

@@ -5,6 +5,7 @@ import { addTestVideo } from '@dev/testing/addTestVideo';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
 import { addRaceMarkers, listStoredPaths, listStoredVideos } from '@dev/testing/videoLibrary';
 
+import { saveThumbnail } from './saveThumbnail';
 import { videosApi } from './videosApi';
 
 const CLIP_NAME = 'race/sprint-100m-50fps.mp4';
@@ -123,7 +124,7 @@ describe('deleteVideo', () => {
     const video = await addTestVideo(app);
     await deleteVideo(video.id);
 
-    await app.store.dispatch(endpoints.saveThumbnail.initiate(video));
+    await app.store.dispatch(saveThumbnail(video));
 
     expect(listStoredPaths(app)).toEqual([]);
   });

@@ -11,7 +11,6 @@ import type { VideoChanges } from '@/domain/video/types';
 import { createQueryFn, databaseApi } from '../databaseApi';
 import { deleteVideo } from './deleteVideo';
 import { emptyDirectory } from './emptyDirectory';
-import { saveThumbnail } from './saveThumbnail';
 
 type VideoUpdate = { videoId: string; changes: VideoChanges };
 
@@ -62,10 +61,6 @@ export const videosApi = databaseApi.injectEndpoints({
         emptyDirectory(services.files, DAMAGED_CLIP_DIRECTORY),
       ),
       invalidatesTags: ['VideoList'],
-    }),
-    saveThumbnail: build.mutation({
-      queryFn: createQueryFn(saveThumbnail),
-      invalidatesTags: (isSaved, _error, video) => (isSaved ? getVideoTags(video.id) : []),
     }),
   }),
 });
