@@ -1,7 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
 import { loadSampleData } from '../support/devMenu';
 import { addMarker } from '../support/markerEditor';
-import { markRace } from '../support/sheetPicker';
+import { markRace, saveResults } from '../support/sheetPicker';
 import { expect, test } from '../support/test';
 
 test('Sheet Picker without sheets, and a correction after the save', async ({ page }) => {
@@ -21,6 +21,20 @@ test('Sheet Picker without sheets, and a correction after the save', async ({ pa
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(page.getByText('Update the sheet?')).toBeVisible();
   await captureScreen(page, 'sheet-picker-leave');
+});
+
+test('update of a cell that was edited by hand', async ({ page }) => {
+  await markRace(page);
+  await saveResults(page);
+  await page.getByRole('button', { name: 'Open', exact: true }).click();
+  await page.getByTestId('cell-0-2').click();
+  for (const key of ['1', '2', 'done']) await page.getByTestId(`key-${key}`).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await addMarker(page, 'start', 51);
+  await page.getByRole('button', { name: 'Update sheet' }).click();
+  await expect(page.getByText('Overwrite your edits?')).toBeVisible();
+  await captureScreen(page, 'sheet-picker-conflict');
 });
 
 test('Sheet Picker with sheets and laps', async ({ page }) => {

@@ -43,6 +43,13 @@ type SheetPickerForm = {
   changeMapping(changes: ColumnMapping): void;
 };
 
+/** Moves the sheet used last to the start, and otherwise the manual log to the end. */
+function sortSheets(sheets: readonly SheetSummary[], lastUsedId: string | null): SheetSummary[] {
+  const getSortKey = ({ id, isManualLog }: SheetSummary): number =>
+    id === lastUsedId ? -1 : Number(isManualLog);
+  return [...sheets].sort((first, second) => getSortKey(first) - getSortKey(second));
+}
+
 /** The Sheet Picker's state: each value is the user's choice if any, else a remembered default. */
 export function useSheetPickerForm({
   videoId,
@@ -60,9 +67,7 @@ export function useSheetPickerForm({
   const lastUsedId = lastUsedQuery.data;
   const sheets =
     sheetsQuery.data && lastUsedId !== undefined
-      ? [...sheetsQuery.data].sort(
-          (a, b) => Number(b.id === lastUsedId) - Number(a.id === lastUsedId),
-        )
+      ? sortSheets(sheetsQuery.data, lastUsedId)
       : undefined;
   const defaultSheet = sheets?.find(({ id, isManualLog }) => id === lastUsedId || !isManualLog);
   const sheetId = chosenSheetId === undefined ? (defaultSheet?.id ?? null) : chosenSheetId;

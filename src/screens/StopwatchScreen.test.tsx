@@ -138,6 +138,14 @@ it('keeps the screen awake only while the tab is shown', async () => {
   expect(app.services.keepAwake.lockCount).toBe(0);
 });
 
+it('shows the time without the ring when the keyboard leaves little height', async () => {
+  const layout = { height: 200 };
+  await fireEvent(screen.getByTestId('stopwatch-dial'), 'layout', { nativeEvent: { layout } });
+
+  expect(screen.queryByTestId('stopwatch-dial')).toBeNull();
+  expect(screen.getByRole('timer')).toHaveTextContent('0:00.000');
+});
+
 describe('while running', () => {
   beforeEach(async () => {
     await pressAfter(0, 'Start');

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { SaveStatus } from '@/database/results/updateVideoResults';
 import { formatTime } from '@/domain/format/formatTime';
@@ -23,6 +23,9 @@ const APPEARANCES = {
   saved: { label: 'Saved', icon: 'checkmark-circle', hasMenu: true },
 } satisfies Record<string, ChipProps>;
 
+/** In points at the default text size. A narrower window needs the space for the result tabs. */
+const MIN_WINDOW_WIDTH_FOR_ICON = 340;
+
 function getSaveState(saveStatus: SaveStatus | null | undefined): keyof typeof APPEARANCES {
   if (!saveStatus || saveStatus.linkedSheets.length === 0) return 'unsaved';
   return saveStatus.linkedSheets.some(({ isStale }) => isStale) ? 'stale' : 'saved';
@@ -36,6 +39,7 @@ export function SaveToSheetButton({ videoId }: { videoId: string }): ReactNode {
   const [updateMarker] = useUpdateMarkerMutation();
   const updateSheets = useSheetUpdate(videoId);
   const openPicker = useOpenSheetPicker();
+  const { width, fontScale } = useWindowDimensions();
 
   /** Resolves to true if the video has a finish, which the user may just have made from a lap. */
   async function ensureFinish({ markers, slowMotionFactor }: VideoResultSource): Promise<boolean> {
@@ -98,9 +102,11 @@ export function SaveToSheetButton({ videoId }: { videoId: string }): ReactNode {
     }
   });
 
+  const appearance = APPEARANCES[getSaveState(saveStatus)];
   return (
     <Chip
-      {...APPEARANCES[getSaveState(saveStatus)]}
+      {...appearance}
+      icon={width / fontScale < MIN_WINDOW_WIDTH_FOR_ICON ? undefined : appearance.icon}
       aria-selected={undefined}
       testID="save-to-sheet"
       style={styles.chip}

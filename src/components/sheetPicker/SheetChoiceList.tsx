@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { SheetSummary } from '@/domain/sheets/types';
 import { useDialogs } from '@/hooks/useDialogs';
@@ -53,9 +54,12 @@ export function SheetChoiceList({
     isSelected: sheet.id === selectedId,
     onPress: () => onSelect(sheet.id),
   }));
+  // Above the keyboard, only the selection is listed, so that the text fields stay in view.
+  const isCollapsed = useKeyboardState((state) => state.isVisible);
   const hasMenu = items.length > MAX_LISTED_SHEET_COUNT;
+  const listedCount = hasMenu ? MAX_LISTED_SHEET_COUNT - 1 : items.length;
   const listedItems = items.filter(
-    ({ isSelected }, index) => !hasMenu || isSelected || index < MAX_LISTED_SHEET_COUNT - 1,
+    ({ isSelected }, index) => isSelected || (!isCollapsed && index < listedCount),
   );
 
   return (
@@ -65,21 +69,25 @@ export function SheetChoiceList({
         {listedItems.map(({ id, label, description, ...rowProps }) => (
           <ChoiceRow key={id} title={label} value={description} {...rowProps} />
         ))}
-        {hasMenu && (
+        {hasMenu && !isCollapsed && (
           <ListRow
             title="All sheets"
             icon="ellipsis-horizontal"
             onPress={() => showMenu({ title: 'Choose a sheet', items })}
           />
         )}
-        <ChoiceRow
-          title="New sheet"
-          icon="add"
-          color="accentText"
-          isSelected={selectedId === null}
-          onPress={() => onSelect(null)}
-        />
-        {selectedId === null && <View style={styles.newSheet}>{children}</View>}
+        {!isCollapsed && (
+          <ChoiceRow
+            title="New sheet"
+            icon="add"
+            color="accentText"
+            isSelected={selectedId === null}
+            onPress={() => onSelect(null)}
+          />
+        )}
+        {selectedId === null && (
+          <View style={[styles.newSheet, isCollapsed && styles.onlyItem]}>{children}</View>
+        )}
       </ListGroup>
     </>
   );
@@ -88,4 +96,5 @@ export function SheetChoiceList({
 const styles = StyleSheet.create({
   label: { paddingTop: 0 },
   newSheet: { paddingBottom: spacing.lg },
+  onlyItem: { paddingTop: spacing.lg },
 });

@@ -46,24 +46,28 @@ export function RunDetailsSheet({ run, onClose }: { run: Run; onClose(): void })
       onClose={requestClose}
     >
       <View style={styles.fields}>
-        <TextField
-          label="Saved label"
-          placeholder="Athlete"
-          autoCapitalize="words"
-          autoCorrect={false}
-          value={label}
-          errorMessage={labelError}
-          onChangeText={setLabel}
-        />
-        <TextField
-          label="Saved event"
-          placeholder="Such as 400 m"
-          autoCapitalize="none"
-          autoCorrect={false}
-          value={event}
-          errorMessage={eventError}
-          onChangeText={setEvent}
-        />
+        <View style={styles.names}>
+          <TextField
+            label="Saved label"
+            placeholder="Athlete"
+            autoCapitalize="words"
+            autoCorrect={false}
+            value={label}
+            errorMessage={labelError}
+            containerStyle={styles.label}
+            onChangeText={setLabel}
+          />
+          <TextField
+            label="Saved event"
+            placeholder="Event"
+            autoCapitalize="none"
+            autoCorrect={false}
+            value={event}
+            errorMessage={eventError}
+            containerStyle={styles.event}
+            onChangeText={setEvent}
+          />
+        </View>
         <DateField
           label="Saved date"
           value={dateText}
@@ -78,4 +82,9 @@ export function RunDetailsSheet({ run, onClose }: { run: Run; onClose(): void })
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
+  names: { flexDirection: 'row', gap: spacing.sm },
+  label: { flex: 3 },
+  event: { flex: 2 },
+});
