@@ -1,13 +1,12 @@
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { DeletedSheetState } from '@/components/sheets/DeletedSheetState';
 import { SheetTrends } from '@/components/trends/SheetTrends';
-import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { StateMessage } from '@/components/ui/StateMessage';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { ColumnOverrides } from '@/store/trends/trendQueries';
 import { useGetTrendQuery } from '@/store/trends/trendsApi';
@@ -29,16 +28,7 @@ export function TrendsScreen(): ReactNode {
 
   function renderFallback(): ReactNode {
     if (error) return <ErrorState title="Trends did not load" error={error} onRetry={refetch} />;
-    if (trend === undefined) return <LoadingState />;
-    return (
-      <StateMessage icon="grid" title="Sheet not found" message="It may have been deleted.">
-        <Button
-          label="Go to Sheets"
-          testID="go-to-sheets"
-          onPress={() => router.dismissTo('/sheets')}
-        />
-      </StateMessage>
-    );
+    return trend === undefined ? <LoadingState /> : <DeletedSheetState />;
   }
 
   return (

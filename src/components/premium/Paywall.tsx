@@ -5,7 +5,6 @@ import type { PremiumFeature } from '@/domain/entitlement/access';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useProducts } from '@/hooks/useProducts';
 import { showToast } from '@/store/toastSlice';
-import { spacing } from '@/theme';
 
 import { BILLING_MESSAGES } from './billingMessages';
 import { PremiumFeatureList } from './PremiumFeatureList';
@@ -47,7 +46,7 @@ export function Paywall({ requestedFeature }: PaywallProps): ReactNode {
   return (
     <PremiumLayout title="See where the time goes" footer={renderFooter()} testID="paywall">
       <PremiumFeatureList firstFeature={requestedFeature} />
-      <AppText variant="label" color="onSurfaceMuted" style={styles.footnote}>
+      <AppText variant="caption" color="onSurfaceMuted" style={styles.footnote}>
         Recording, marking, sheets and the stopwatch stay free.
       </AppText>
     </PremiumLayout>
@@ -56,5 +55,5 @@ export function Paywall({ requestedFeature }: PaywallProps): ReactNode {
 
 const styles = StyleSheet.create({
   loading: { height: 200 },
-  footnote: { paddingHorizontal: spacing.sm },
+  footnote: { textAlign: 'center' },
 });

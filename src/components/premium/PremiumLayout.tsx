@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   },
   heading: { flexShrink: 1, paddingHorizontal: spacing.sm },
   largeTitle: { maxWidth: 280, marginTop: spacing.sm, fontSize: 46, lineHeight: 50 },
-  content: { gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.sm },
+  content: { gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingTop: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.sm },
   sideFooter: { width: '48%', justifyContent: 'center' },
 });

@@ -54,12 +54,12 @@ export function ChartTouchArea({
   }
 
   const tap = useTapGesture({
-    runOnJS: true,
+    disableReanimated: true,
     maxDistance: MAX_TAP_MOVEMENT,
     onActivate: openNearestPoint,
   });
   const pan = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     // Without the delay, the pan would take over scrolling and the swipe that goes back.
     activateAfterLongPress: LONG_PRESS_DELAY_MS,
     onActivate: inspectNearestPoint,

@@ -1,6 +1,6 @@
+import { detectColumns } from './detectColumns';
 import { createColumn, createRoleColumn } from '../sheets/columns';
 import type { ColumnDefinition, RowCells } from '../sheets/types';
-import { detectColumns } from './detectColumns';
 
 /** A string is the title of a text column. Keys count from 1. */
 function createColumns(definitions: (string | ColumnDefinition)[]) {
