@@ -65,13 +65,18 @@ test('start requested by Compare', async ({ page }) => {
   await captureScreen(page, 'editor-start-request', { hasLandscape: true });
 });
 
-test('unplayable clip', async ({ page }) => {
+test('unplayable and missing clip', async ({ page }) => {
   await importClip(page, RACE_CLIP);
   await addMarker(page, 'start', 50);
   await addMarker(page, 'finish', 667, 'Maya');
   await page.locator('video').dispatchEvent('error', { bubbles: false });
   await expect(page.getByText('This video cannot be played')).toBeVisible();
   await captureScreen(page, 'editor-unplayable', { hasLandscape: true });
+
+  await page.evaluate(() => void indexedDB.deleteDatabase('splitframe-files'));
+  await page.reload();
+  await expect(page.getByText('The video file is missing')).toBeVisible();
+  await captureScreen(page, 'editor-missing-file', { hasLandscape: true });
 });
 
 test('unknown video', async ({ page }) => {

@@ -11,7 +11,7 @@ import { MARKER_APPEARANCES } from './markerAppearances';
 import { useMarkerNavigation } from './MarkerNavigationContext';
 import { VideoToolButton } from '../player/VideoToolButton';
 
-/** Names the newest marker on the current frame, if there is one, and opens it for editing. */
+/** Names the newest marker on the paused frame, if there is one, and opens it for editing. */
 export function MarkerBadge(): ReactNode {
   const { markers, finishResults, lapResults, player } = useEditorContext();
   const { openMarkerSheet } = useMarkerNavigation();
@@ -22,7 +22,9 @@ export function MarkerBadge(): ReactNode {
       ),
     [markers, player],
   );
-  const marker = useTransportState(player, (state) => markersByFrameIndex.get(state.frameIndex));
+  const marker = useTransportState(player, (state) =>
+    state.isPlaying ? undefined : markersByFrameIndex.get(state.frameIndex),
+  );
   if (!marker) return null;
 
   const title = getMarkerTitle(marker, finishResults, lapResults);

@@ -18,7 +18,6 @@ import { useScrubGesture } from './useScrubGesture';
 
 /** The drag distance of one frame. */
 const TICK_SPACING = 11;
-const TICK_WIDTH = 2;
 const TICKS_PER_PERIOD = 4;
 const PERIOD_WIDTH = TICK_SPACING * TICKS_PER_PERIOD;
 const TICK_TIMING = { duration: 70, easing: Easing.linear };
@@ -68,7 +67,7 @@ export const JogWheel = memo(function JogWheel({ transport, style }: JogWheelPro
     >
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.content}>
-          <Animated.View style={[styles.ticks, ticksStyle]}>
+          <Animated.View style={[styles.ticks, { width: tickCount * TICK_SPACING }, ticksStyle]}>
             {Array.from({ length: tickCount }, (_, index) => (
               <View
                 key={index}
@@ -103,10 +102,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: TICK_SPACING - TICK_WIDTH,
+    justifyContent: 'space-around',
   },
   tick: {
-    width: TICK_WIDTH,
+    width: 2,
     height: 12,
     borderRadius: radii.pill,
     backgroundColor: colors.onSurfaceMuted,

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, type ColorToken, radii, sizes, spacing } from '@/theme';
 
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
-import { Touchable, type TouchableProps } from '../ui/Touchable';
+import type { TouchableProps } from '../ui/Touchable';
 
 type VideoToolButtonProps = Omit<TouchableProps, 'children'> & {
   icon: IconName;
@@ -22,10 +22,16 @@ export function VideoToolButton({
   label,
   text,
   style,
-  ...touchableProps
+  ...pressableProps
 }: VideoToolButtonProps): ReactNode {
   return (
-    <Touchable aria-label={label} style={[styles.target, style]} {...touchableProps}>
+    // Not a Touchable, whose animation is too costly for a button that a frame step can mount.
+    <Pressable
+      role="button"
+      aria-label={label}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...pressableProps}
+    >
       <View style={styles.content}>
         <Icon name={icon} size={16} color={iconColor} />
         {text ? (
@@ -34,7 +40,7 @@ export function VideoToolButton({
           </AppText>
         ) : null}
       </View>
-    </Touchable>
+    </Pressable>
   );
 }
 
@@ -45,6 +51,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: 6,
   },
+  pressed: { opacity: 0.6 },
   content: {
     minHeight: 32,
     flexDirection: 'row',
