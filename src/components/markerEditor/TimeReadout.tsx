@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   column: { flexGrow: 1, justifyContent: 'center' },
   time: { width: MAX_TIME_WIDTH, flexShrink: 1 },
-  details: { minWidth: 62, fontVariant: ['tabular-nums'] },
+  details: { minWidth: 62, flexShrink: 0, fontVariant: ['tabular-nums'] },
 });
