@@ -140,7 +140,7 @@ it('keeps the screen awake only while the tab is shown', async () => {
 
 it('shows the time without the ring when the keyboard leaves little height', async () => {
   const layout = { height: 200 };
-  await fireEvent(screen.getByTestId('stopwatch-dial'), 'layout', { nativeEvent: { layout } });
+  await fireEvent(screen.getByTestId('stopwatch-body'), 'layout', { nativeEvent: { layout } });
 
   expect(screen.queryByTestId('stopwatch-dial')).toBeNull();
   expect(screen.getByRole('timer')).toHaveTextContent('0:00.000');

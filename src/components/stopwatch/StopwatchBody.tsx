@@ -27,7 +27,11 @@ export function StopwatchBody(): ReactNode {
   );
 
   return (
-    <View style={styles.body} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+    <View
+      testID="stopwatch-body"
+      style={styles.body}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
       <Pressable accessible={false} tabIndex={-1} onPress={() => Keyboard.dismiss()}>
         <StopwatchDial size={dialSize} />
       </Pressable>
