@@ -72,7 +72,32 @@ test('resizes a column by dragging its handle', async ({ page }) => {
     .toBeGreaterThan(200);
 });
 
+test.describe('with touch', () => {
+  test.use({ hasTouch: true });
+
+  test('scrolls on a swipe without editing a cell', async ({ page }) => {
+    await startRaceSheet(page);
+    await page.getByTestId('key-done').tap();
+    const { x, y } = (await getCell(page, 0, 2).boundingBox())!;
+    const session = await page.context().newCDPSession(page);
+    const dispatchTouch = (type: 'touchStart' | 'touchMove', distance: number) =>
+      session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: [{ x: x + 80 - distance, y: y + 20 }],
+      });
+
+    await dispatchTouch('touchStart', 0);
+    for (const distance of [50, 100, 150, 200, 250]) await dispatchTouch('touchMove', distance);
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+    await expect(page.getByTestId('column-header-0')).not.toBeInViewport();
+    await expect(page.getByTestId('selection-panel')).toContainText('Athlete · row 1');
+  });
+});
+
 test('scrolls to the far corner of 5,000 × 1,000 and edits it', async ({ page }) => {
+  // Writing 1,000,000 cells takes up to a minute in a browser.
+  test.slow();
   await page.goto('/sheets');
   await runDevAction(page, 'Load a 5,000 × 1,000 sheet');
   await openSheet(page, 'Large sheet');

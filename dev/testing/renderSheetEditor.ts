@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { addTestSheet, readTestSheet, type TestSheet } from './addTestSheet';
 import { renderApp } from './renderApp';
+import { advanceTime, getButton } from './screenHelpers';
 
 export const SEASON_ROWS = [
   ['Maya', '2026-12-05', '0:12.710'],
@@ -15,9 +16,9 @@ const FLUSH_DURATION_MS = 300;
 
 /** Lets pending writes, refetches and animation frames complete. */
 export async function flushUpdates() {
-  await act(() => jest.advanceTimersByTimeAsync(FLUSH_DURATION_MS));
+  await advanceTime(FLUSH_DURATION_MS);
   // Effects run when `act` ends, and can start further queries.
-  await act(() => jest.advanceTimersByTimeAsync(FLUSH_DURATION_MS));
+  await advanceTime(FLUSH_DURATION_MS);
 }
 
 /** Stores a sheet and opens it from the Sheets tab. `query` is appended to the URL. */
@@ -39,7 +40,7 @@ export async function renderSheetEditor(testSheet: TestSheet = {}, query: `?${st
     readRows: () => readTestSheet(app, sheet.id),
     readColumn: async (columnIndex: number) =>
       (await readTestSheet(app, sheet.id)).map((row) => row[columnIndex]),
-    pressButton: (name: string | RegExp) => pressElement(screen.getByRole('button', { name })),
+    pressButton: (name: string | RegExp) => pressElement(getButton(name)),
     pressMenuItem: (name: string) => pressElement(screen.getByRole('menuitem', { name })),
     pressCell: (rowIndex: number, columnIndex: number) =>
       pressElement(getCell(rowIndex, columnIndex)),

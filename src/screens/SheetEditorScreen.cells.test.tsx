@@ -180,6 +180,27 @@ describe('text and date cells', () => {
     expect(getCell(0, 1)).toHaveTextContent('2027-01-25');
   });
 
+  it('saves a date from the calendar', async () => {
+    const { pressButton, pressCell } = await renderSheetEditor();
+    await pressCell(0, 1);
+    await pressButton('Open calendar');
+
+    await fireEvent.changeText(screen.getByDisplayValue('2026-12-05'), '2026-12-24');
+    await pressButton('Done');
+
+    expect(getCell(0, 1)).toHaveTextContent('2026-12-24');
+  });
+
+  it.each([0, 1])('clears the cell in column %i', async (columnIndex) => {
+    const { pressButton, pressCell, readColumn } = await renderSheetEditor();
+    await pressCell(0, columnIndex);
+
+    await pressButton('Clear');
+    await pressButton('Done');
+
+    expect((await readColumn(columnIndex))[0]).toBe('');
+  });
+
   it.each([
     ['Today', '2027-01-09'],
     ['Yesterday', '2027-01-08'],
@@ -277,16 +298,17 @@ describe('comments', () => {
   });
 
   it.each([
-    ['Save comment', true],
+    ['Keep editing', true],
     ['Discard', false],
-  ])('offers "%s" when a changed comment is closed', async (choice, hasMarker) => {
+  ])('offers "%s" when a changed comment is closed', async (choice, isStillOpen) => {
     const { user, pressButton } = await typeComment('Headwind');
 
     await pressButton('Close');
     await user.press(screen.getByRole('button', { name: choice, includeHiddenElements: true }));
     await flushUpdates();
 
-    expect(queryMarker() !== null).toBe(hasMarker);
+    expect(screen.queryByTestId('comment-input') !== null).toBe(isStillOpen);
+    expect(queryMarker()).toBeNull();
   });
 
   it('saves a comment when the app enters the background', async () => {

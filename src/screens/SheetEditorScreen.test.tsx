@@ -36,6 +36,10 @@ async function chooseColumnAction(columnTitle: string, action: string, testSheet
   return editor;
 }
 
+function throwReadError() {
+  throw new Error('SQLITE_IOERR');
+}
+
 const getPanel = () => screen.getByTestId('selection-panel');
 
 afterEach(() => jest.restoreAllMocks());
@@ -63,6 +67,15 @@ describe('virtualisation', () => {
     await scrollGrid(0, 400 * 44);
 
     expect(getCell(400, 0)).toHaveTextContent('Runner 400');
+  });
+
+  it('reports rows that fail to load', async () => {
+    const { services } = await renderSheetEditor(createBlankSheet(500, 1));
+    services.nodeSqlite.onStatement = throwReadError;
+
+    await scrollGrid(0, 400 * 44);
+
+    expect(screen.getByText('These cells could not be loaded.')).toBeOnTheScreen();
   });
 
   it('re-renders only the edited row from the tap until after Next', async () => {
@@ -312,9 +325,7 @@ describe('opening', () => {
   it('opens on "Try again" after a failed read', async () => {
     const app = await startTestApp();
     const sheet = await addTestSheet(app, { rows: SEASON_ROWS });
-    app.services.nodeSqlite.onStatement = () => {
-      throw new Error('SQLITE_IOERR');
-    };
+    app.services.nodeSqlite.onStatement = throwReadError;
     const { user } = await renderApp(`/sheet/${sheet.id}`, app.services);
     await flushUpdates();
     app.services.nodeSqlite.onStatement = () => {};

@@ -2,7 +2,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_CELL_TEXT_LENGTH } from '@/domain/sheets/limits';
-import { useDialogs } from '@/hooks/useDialogs';
+import { useConfirmedClose } from '@/hooks/useConfirmedClose';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { spacing } from '@/theme';
 
@@ -16,7 +16,6 @@ import { TextField } from '../ui/TextField';
 type CommentSheetProps = { cell: SelectedCell; edits: SheetEdits; onClose(): void };
 
 export function CommentSheet({ cell, edits, onClose }: CommentSheetProps): ReactNode {
-  const dialogs = useDialogs();
   const [typedText, setTypedText] = useState<string | null>(null);
   const isClosedRef = useRef(false);
   const storedText = cell.comment ?? '';
@@ -36,20 +35,7 @@ export function CommentSheet({ cell, edits, onClose }: CommentSheetProps): React
     if (comment.trim() === storedText || (await writeComment(comment))) closeSheet();
   });
 
-  const [requestClose] = useExclusiveAction(async () => {
-    if (!hasChanges) return closeSheet();
-    const choice = await dialogs.showChoice({
-      title: 'Save this comment?',
-      choices: [
-        { label: 'Save comment', value: 'save' },
-        { label: 'Discard', value: 'discard', isDestructive: true },
-      ],
-      cancelLabel: 'Keep editing',
-    });
-    if (choice === 'save') await saveComment(text);
-    if (choice === 'discard') closeSheet();
-  });
-
+  const requestClose = useConfirmedClose(hasChanges, closeSheet);
   useSaveOnLeave(() => hasChanges && !isClosedRef.current && writeComment(text));
 
   return (

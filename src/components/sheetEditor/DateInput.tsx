@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { formatIsoDate } from '@/domain/format/formatDate';
+import { readIsoDate } from '@/domain/sheets/values/parseDate';
 import { useTodayStartMs } from '@/hooks/useTodayStartMs';
 
 import { type CellInputProps, getFieldProps } from './cellInputProps';
@@ -21,6 +22,7 @@ export function DateInput({ cell, input, onComment }: CellInputProps): ReactNode
     <>
       <DateField
         {...getFieldProps(cell, input)}
+        fallbackDate={readIsoDate(cell.value)}
         placeholder={hasStoredText ? cell.value : 'YYYY-MM-DD'}
         trailing={hasStoredText ? <ClearButton input={input} /> : <SavePreview input={input} />}
       />

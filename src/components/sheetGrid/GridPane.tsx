@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import {
@@ -19,7 +19,9 @@ type GridPaneProps = CellHandlers & {
   /** The mounted columns. */
   frames: readonly ColumnFrame[];
   rowKeys: readonly number[];
+  /** The mounted rows. */
   rowRange: IndexRange;
+  visibleRowRange: IndexRange;
   cellWindow: CellWindow | undefined;
   bestTimeColumnKeysByRow: ReadonlyMap<number, readonly number[]>;
   selection: EditTarget | null;
@@ -32,6 +34,7 @@ export function GridPane({
   frames,
   rowKeys,
   rowRange,
+  visibleRowRange,
   cellWindow,
   bestTimeColumnKeysByRow,
   selection,
@@ -39,6 +42,13 @@ export function GridPane({
   ...cellHandlers
 }: GridPaneProps): ReactNode {
   const mountedRowKeys = rowKeys.slice(rowRange.start, rowRange.end);
+  const deferredFrames = useDeferredValue(frames);
+
+  /** During horizontal scrolling, rows outside the window update at low priority. */
+  function getRowFrames(rowIndex: number): readonly ColumnFrame[] {
+    const isVisible = rowIndex >= visibleRowRange.start && rowIndex < visibleRowRange.end;
+    return isVisible ? frames : deferredFrames;
+  }
 
   /** Returns the mounted part of a cell, a row or a column, or null if there is none. */
   function findBounds({ row, col }: EditTarget): ViewStyle | null {
@@ -87,7 +97,7 @@ export function GridPane({
           key={row}
           row={row}
           rowIndex={rowRange.start + index}
-          frames={frames}
+          frames={getRowFrames(rowRange.start + index)}
           cells={cellWindow?.[row]}
           bestTimeColumnKeys={bestTimeColumnKeysByRow.get(row)}
           {...cellHandlers}

@@ -57,6 +57,7 @@ export const SheetGrid = memo(function SheetGrid({
     ...content,
     rowKeys,
     rowRange,
+    visibleRowRange: viewport.visibleRowRange,
     selection,
     matches,
     onPressCell,
@@ -64,14 +65,18 @@ export const SheetGrid = memo(function SheetGrid({
   };
 
   return (
-    <View style={styles.grid} testID="sheet-grid">
+    <View style={styles.fill} testID="sheet-grid">
       <GridHeader
         viewport={viewport}
         scrollOffset={horizontalOffset}
         selectedColumnKey={selection?.col ?? null}
         {...columnHandlers}
       />
-      <Animated.ScrollView indicatorStyle="white" {...verticalAxis.scrollViewProps}>
+      <Animated.ScrollView
+        indicatorStyle="white"
+        style={styles.fill}
+        {...verticalAxis.scrollViewProps}
+      >
         <View style={styles.body}>
           <View style={[styles.rowHeaders, { width: viewport.rowHeaderWidth }]}>
             {rowKeys.slice(rowRange.start, rowRange.end).map((row, index) => (
@@ -95,6 +100,7 @@ export const SheetGrid = memo(function SheetGrid({
             bounces={false}
             showsHorizontalScrollIndicator={false}
             scrollsToTop={false}
+            style={styles.fill}
             scrollViewOffset={horizontalOffset}
             {...horizontalAxis.scrollViewProps}
           >
@@ -140,7 +146,7 @@ export const SheetGrid = memo(function SheetGrid({
 });
 
 const styles = StyleSheet.create({
-  grid: { flex: 1 },
+  fill: { flex: 1 },
   body: { flexDirection: 'row' },
   rowHeaders: { backgroundColor: colors.surfaceRaised },
   pinnedPane: { backgroundColor: colors.surfaceRaised },

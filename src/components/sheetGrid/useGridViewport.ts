@@ -26,6 +26,7 @@ export type GridViewport = {
   mountedFrames: readonly ColumnFrame[];
   frameRange: IndexRange;
   rowRange: IndexRange;
+  visibleRowRange: IndexRange;
   columnScale: number;
   rowHeaderWidth: number;
   pinnedWidth: number;
@@ -77,6 +78,7 @@ export function useGridViewport(
     mountedFrames,
     frameRange: { start, end },
     rowRange: getRowRange(verticalAxis.mountedSpan, rowKeys.length),
+    visibleRowRange: getRowRange(verticalAxis.visibleSpan, rowKeys.length),
     columnScale,
     rowHeaderWidth: sizes.touchTarget * (rowKeys.length < 1000 ? 1 : columnScale),
     pinnedWidth: getFramesSpan(frames.pinned).length,

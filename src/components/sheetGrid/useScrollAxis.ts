@@ -19,7 +19,9 @@ type ScrollAxisOptions = {
 };
 
 export type ScrollAxis = {
-  /** The part of the content to mount. It follows the window's size, so a keyboard unmounts nothing. */
+  /** As long as the window rather than the viewport, so a panel or a keyboard unmounts nothing. */
+  visibleSpan: Span;
+  /** `visibleSpan` with overscan. */
   mountedSpan: Span;
   scrollViewProps: ComponentProps<typeof Animated.ScrollView>;
   scrollToOffset(offset: number): void;
@@ -41,7 +43,7 @@ export function useScrollAxis({
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const offset = Math.max(0, nativeEvent.contentOffset[axis]);
     viewportRef.current.offset = offset;
-    setStepOffset(Math.round(offset / SCROLL_STEP) * SCROLL_STEP);
+    setStepOffset(Math.floor(offset / SCROLL_STEP) * SCROLL_STEP);
   }
 
   function scrollToOffset(offset: number): void {
@@ -68,6 +70,7 @@ export function useScrollAxis({
   // Content can shrink without a scroll event.
   const windowOffset = Math.min(stepOffset, Math.max(0, contentLength - windowLength));
   return {
+    visibleSpan: { offset: windowOffset, length: windowLength },
     mountedSpan: { offset: windowOffset - overscan, length: windowLength + 2 * overscan },
     scrollViewProps: {
       ref: scrollViewRef,

@@ -12,18 +12,20 @@ import { TextField, type TextFieldProps } from './TextField';
 export type DateFieldProps = TextFieldProps & {
   /** The text as typed. Validate it with parseDate. */
   value: string;
+  /** The date that the calendar opens on while `value` is not a date. The default is today. */
+  fallbackDate?: string | null;
   /** Receives typed text, or YYYY-MM-DD from the calendar. */
   onChangeText(text: string): void;
 };
 
 /** A date that is typed, or chosen in the phone's calendar. */
-export function DateField({ trailing, ...fieldProps }: DateFieldProps): ReactNode {
+export function DateField({ fallbackDate, trailing, ...fieldProps }: DateFieldProps): ReactNode {
   const { clock, DatePicker } = useServices();
   const [pickerDate, setPickerDate] = useState<string | null>(null);
 
   function openPicker(): void {
     Keyboard.dismiss();
-    setPickerDate(readIsoDate(fieldProps.value) ?? formatIsoDate(clock.getWallTimeMs()));
+    setPickerDate(readIsoDate(fieldProps.value) ?? fallbackDate ?? formatIsoDate(clock.getWallTimeMs()));
   }
 
   function closePicker(date: string | null): void {
