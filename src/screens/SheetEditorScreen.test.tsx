@@ -69,6 +69,19 @@ describe('virtualisation', () => {
     expect(getCell(400, 0)).toHaveTextContent('Runner 400');
   });
 
+  it('skips the windows that are passed while a read is pending', async () => {
+    const { database } = await renderSheetEditor(createBlankSheet(1000, 1));
+    const pendingWrite = Promise.withResolvers<void>();
+    database.write(() => pendingWrite.promise);
+    const readDatabase = jest.spyOn(database, 'read');
+
+    for (const rowIndex of [200, 400, 600, 800]) await scrollGrid(0, rowIndex * 44);
+    pendingWrite.resolve();
+    await flushUpdates();
+
+    expect(readDatabase).toHaveBeenCalledTimes(2);
+  });
+
   it('reports rows that fail to load', async () => {
     const { services } = await renderSheetEditor(createBlankSheet(500, 1));
     services.nodeSqlite.onStatement = throwReadError;

@@ -1,10 +1,10 @@
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { type ColumnFrame, ROW_HEIGHT } from '@/domain/grid/gridGeometry';
 import type { Column } from '@/domain/sheets/types';
-import { colors } from '@/theme';
+import { colors, durationsMs } from '@/theme';
 
 import { ColumnHeader } from './ColumnHeader';
 import { ColumnResizeHandle } from './ColumnResizeHandle';
@@ -21,6 +21,7 @@ export type ColumnHandlers = {
 type GridHeaderProps = ColumnHandlers & {
   viewport: GridViewport;
   scrollOffset: SharedValue<number>;
+  isLoading: boolean;
   selectedColumnKey: number | null;
 };
 
@@ -28,6 +29,7 @@ type GridHeaderProps = ColumnHandlers & {
 export function GridHeader({
   viewport,
   scrollOffset,
+  isLoading,
   selectedColumnKey,
   onPressColumn,
   onAddColumn,
@@ -54,7 +56,14 @@ export function GridHeader({
   }
 
   return (
-    <View style={[styles.header, { paddingLeft: viewport.rowHeaderWidth }]}>
+    <View style={styles.header}>
+      <View style={[styles.corner, { width: viewport.rowHeaderWidth }]}>
+        {isLoading && (
+          <Animated.View entering={FadeIn.delay(durationsMs.normal)}>
+            <ActivityIndicator aria-label="Loading cells" color={colors.accent} />
+          </Animated.View>
+        )}
+      </View>
       <View style={[styles.pinnedPane, { width: viewport.pinnedWidth }]}>
         {viewport.frames.pinned.map(renderHeader)}
       </View>
@@ -77,6 +86,7 @@ export function GridHeader({
 
 const styles = StyleSheet.create({
   header: { height: ROW_HEIGHT, flexDirection: 'row', backgroundColor: colors.surfaceRaised },
+  corner: { justifyContent: 'center' },
   // A dragged resize handle passes over the scrolling pane.
   pinnedPane: { zIndex: 1 },
   clip: { flex: 1, overflow: 'hidden' },

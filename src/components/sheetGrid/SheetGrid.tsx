@@ -48,7 +48,12 @@ export const SheetGrid = memo(function SheetGrid({
 }: SheetGridProps): ReactNode {
   const viewport = useGridViewport(sheet, selection);
   const { frames, frameRange, rowRange, horizontalAxis, verticalAxis } = viewport;
-  const { isError, refetch, ...content } = useGridContent(sheet, frames, rowRange, frameRange);
+  const { isLoading, isError, refetch, ...content } = useGridContent(
+    sheet,
+    frames,
+    rowRange,
+    frameRange,
+  );
   const horizontalOffset = useSharedValue(0);
   useImperativeHandle(ref, () => ({ scrollToTop: () => verticalAxis.scrollToOffset(0) }));
 
@@ -69,6 +74,7 @@ export const SheetGrid = memo(function SheetGrid({
       <GridHeader
         viewport={viewport}
         scrollOffset={horizontalOffset}
+        isLoading={isLoading}
         selectedColumnKey={selection?.col ?? null}
         {...columnHandlers}
       />

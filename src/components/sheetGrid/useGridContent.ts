@@ -1,8 +1,8 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { type ColumnFrames, extendToBlocks, type IndexRange } from '@/domain/grid/gridGeometry';
 import type { CellWindow, SheetLayout } from '@/domain/sheets/types';
-import { useGetCellWindowQuery } from '@/store/sheets/sheetsApi';
+import { sheetsApi } from '@/store/sheets/sheetsApi';
 import { useGetBestTimeCellsQuery } from '@/store/trends/trendsApi';
 
 const ROW_BLOCK_SIZE = 24;
@@ -12,6 +12,8 @@ type GridContent = {
   /** While a window loads, this is the previous one, which overlaps it. */
   cellWindow: CellWindow | undefined;
   bestTimeColumnKeysByRow: ReadonlyMap<number, readonly number[]>;
+  /** True while the mounted rows wait for their values, as after a long jump. */
+  isLoading: boolean;
   isError: boolean;
   refetch(): unknown;
 };
@@ -25,16 +27,24 @@ export function useGridContent(
 ): GridContent {
   const rows = extendToBlocks(rowRange, ROW_BLOCK_SIZE);
   const columns = extendToBlocks(frameRange, COLUMN_BLOCK_SIZE);
-  const windowFrames = [...frames.pinned, ...frames.scrolling.slice(columns.start, columns.end)];
-  const {
-    data: cellWindow,
-    isError,
-    refetch,
-  } = useGetCellWindowQuery({
-    sheetId: sheet.id,
-    rowKeys: sheet.rowKeys.slice(rows.start, rows.end),
-    columnKeys: windowFrames.map((frame) => frame.column.key),
-  });
+  const request = useMemo(() => {
+    const windowFrames = [...frames.pinned, ...frames.scrolling.slice(columns.start, columns.end)];
+    return {
+      sheetId: sheet.id,
+      rowKeys: sheet.rowKeys.slice(rows.start, rows.end),
+      columnKeys: windowFrames.map((frame) => frame.column.key),
+    };
+  }, [sheet.id, sheet.rowKeys, frames, rows.start, rows.end, columns.start, columns.end]);
+
+  // One read at a time: a fast fling skips the windows that it has passed instead of queueing them.
+  const [loadWindow, { data: cellWindow, isFetching, isError }, { lastArg: lastRequest }] =
+    sheetsApi.useLazyGetCellWindowQuery();
+  useEffect(() => {
+    if (!isFetching && request !== lastRequest) loadWindow(request, true);
+  }, [isFetching, request, lastRequest, loadWindow]);
+  const hasMountedValues = sheet.rowKeys
+    .slice(rowRange.start, rowRange.end)
+    .some((row) => cellWindow?.[row]);
 
   const { data: bestTimeCells } = useGetBestTimeCellsQuery(sheet.id, {
     selectFromResult: ({ data }) => ({ data }),
@@ -47,5 +57,11 @@ export function useGridContent(
     return columnKeysByRow;
   }, [bestTimeCells]);
 
-  return { cellWindow, bestTimeColumnKeysByRow, isError, refetch };
+  return {
+    cellWindow,
+    bestTimeColumnKeysByRow,
+    isLoading: isFetching && !hasMountedValues,
+    isError,
+    refetch: () => loadWindow(request),
+  };
 }

@@ -25,7 +25,9 @@ export function DateField({ fallbackDate, trailing, ...fieldProps }: DateFieldPr
 
   function openPicker(): void {
     Keyboard.dismiss();
-    setPickerDate(readIsoDate(fieldProps.value) ?? fallbackDate ?? formatIsoDate(clock.getWallTimeMs()));
+    setPickerDate(
+      readIsoDate(fieldProps.value) ?? fallbackDate ?? formatIsoDate(clock.getWallTimeMs()),
+    );
   }
 
   function closePicker(date: string | null): void {
