@@ -4,7 +4,7 @@ import type { VideoUpdate } from '@/database/results/updateVideoResults';
 import { videos } from '@/database/schema/videos';
 import { getCell } from '@/database/sheets/cellRepository';
 import { listColumns } from '@/database/sheets/columnRepository';
-import { listSheets } from '@/database/sheets/sheetRepository';
+import { findSheetLayout, listSheets } from '@/database/sheets/sheetRepository';
 import type { SheetEdit } from '@/domain/sheets/edits';
 import type { MarkerKind } from '@/domain/timing/types';
 import { addTestSheet, editTestSheet, type TestSheet } from '@dev/testing/addTestSheet';
@@ -165,7 +165,9 @@ describe('saveVideoResults', () => {
 
     await expect(saveResults()).rejects.toMatchObject({ message: 'rowCount 5001 exceeds 5000' });
 
-    expect(await app.database.read(listSheets)).toMatchObject([{ rowCount: 4999, columnCount: 3 }]);
+    const layout = await app.database.read((session) => findSheetLayout(session, sheetId));
+    expect(layout?.rowKeys).toHaveLength(4999);
+    expect(layout?.columns).toHaveLength(3);
   });
 
   it('leaves no new sheet and shows an error, whichever statement fails', async () => {
