@@ -17,6 +17,13 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
 }));
 const devZone = { target: ['./app', './src', './index.tsx'], from: './dev' };
 
+// TypeScript, Node and Chromium all accept these, so only a phone would reveal their use.
+const MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'dev/testing/**', 'e2e/**', 'benchmarks/**'];
 
 module.exports = defineConfig([
@@ -62,6 +69,7 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
       'import/no-restricted-paths': ['error', { zones: [...layerZones, devZone] }],
+      'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
     },
   },
   {

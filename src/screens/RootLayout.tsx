@@ -1,9 +1,9 @@
-import { PortalProvider } from '@gorhom/portal';
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DialogProvider } from '@/components/dialogs/DialogProvider';
+import { OverlayHost } from '@/components/ui/Overlay';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { colors } from '@/theme';
 
@@ -22,7 +22,7 @@ export function RootLayout(): ReactNode {
     <ThemeProvider value={NAVIGATION_THEME}>
       <SafeAreaProvider>
         <DialogProvider>
-          <PortalProvider>
+          <OverlayHost>
             <Stack
               unstable_screenErrorBoundary={CrashScreen}
               screenOptions={{ headerShown: false, orientation: 'portrait_up' }}
@@ -40,7 +40,7 @@ export function RootLayout(): ReactNode {
               <Stack.Screen name="compare/play" options={ROTATING_OPTIONS} />
               <Stack.Screen name="premium" options={{ animation: 'slide_from_bottom' }} />
             </Stack>
-          </PortalProvider>
+          </OverlayHost>
         </DialogProvider>
         <ToastHost />
       </SafeAreaProvider>

@@ -1,4 +1,4 @@
-import { act, renderHook, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, userEvent } from '@testing-library/react-native';
 
 import { validateName } from '@/domain/names';
 import { useDialogs } from '@/hooks/useDialogs';
@@ -34,6 +34,21 @@ it.each([
   await pressButton(label);
 
   expect(await confirmation).toBe(expected);
+});
+
+it('shows a queued dialog 100 ms after the previous one closes', async () => {
+  const dialogs = await renderDialogs();
+  await act(() => {
+    void dialogs.showAlert({ title: 'First' });
+    void dialogs.showAlert({ title: 'Second' });
+  });
+
+  await fireEvent.press(screen.getByRole('button', { name: 'OK' }));
+  await act(() => jest.advanceTimersByTime(99));
+  expect(screen.queryByText('Second')).not.toBeOnTheScreen();
+
+  await act(() => jest.advanceTimersByTime(1));
+  expect(screen.getByText('Second')).toBeOnTheScreen();
 });
 
 it('shows the validation message instead of submitting a prompt', async () => {

@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import {
@@ -13,10 +13,20 @@ import { ChoiceDialog } from './ChoiceDialog';
 import { MenuSheet } from './MenuSheet';
 import { PromptDialog } from './PromptDialog';
 
+/** iOS can drop a Modal presented during another's dismissal, and its empty host blocks touches. */
+const DISMISSAL_DURATION_MS = 100;
+
 /** Shows menus and dialogs above `children`. Dialogs are queued and appear one at a time. */
 export function DialogProvider({ children }: { children: ReactNode }): ReactNode {
   const [dialogQueue, setDialogQueue] = useState<ReactElement[]>([]);
+  const [isDismissing, setIsDismissing] = useState(false);
   const [menu, setMenu] = useState<MenuOptions | null>(null);
+
+  useEffect(() => {
+    if (!isDismissing) return;
+    const timer = setTimeout(() => setIsDismissing(false), DISMISSAL_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isDismissing]);
 
   const dialogs = useMemo((): Dialogs => {
     function enqueueDialog(dialog: ReactElement): void {
@@ -25,6 +35,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
 
     function removeDialog(key: string): void {
       setDialogQueue((queue) => queue.filter((dialog) => dialog.key !== key));
+      setIsDismissing(true);
     }
 
     function showChoice<Value>(options: ChoiceOptions<Value>): Promise<Value | null> {
@@ -64,7 +75,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
         {children}
       </View>
       {menu && <MenuSheet key={menu.title} {...menu} onClose={() => setMenu(null)} />}
-      {dialogQueue[0]}
+      {!isDismissing && dialogQueue[0]}
     </DialogsContext>
   );
 }

@@ -1,14 +1,25 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '@/hooks/useBackButton';
+import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 import { colors, durationsMs, radii, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+
+/** The height of the header, one text field and the footer. */
+const MIN_FULL_PANEL_HEIGHT = 260;
+
+/** Returns true while a landscape keyboard leaves less than MIN_FULL_PANEL_HEIGHT. */
+function useIsCompact(): boolean {
+  const { width, height } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  return width > height && keyboardHeight > 0 && height - keyboardHeight < MIN_FULL_PANEL_HEIGHT;
+}
 
 type BottomSheetProps = {
   title: string;
@@ -20,7 +31,10 @@ type BottomSheetProps = {
   testID?: string;
 };
 
-/** A modal panel. Render the component that contains it inside an Overlay. */
+/**
+ * A modal panel. Render the component that contains it inside an Overlay. Above a phone's landscape
+ * keyboard it shows only `children`.
+ */
 export function BottomSheet({
   title,
   onClose,
@@ -29,6 +43,8 @@ export function BottomSheet({
   testID,
 }: BottomSheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
+  const focusedInputScrollProps = useFocusedInputScroll();
   useBackButton(onClose);
 
   return (
@@ -57,7 +73,7 @@ export function BottomSheet({
           entering={FadeInDown.duration(durationsMs.normal)}
           style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}
         >
-          <View style={styles.header}>
+          <View style={[styles.header, isCompact && styles.hidden]}>
             <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
               {title}
             </AppText>
@@ -70,13 +86,16 @@ export function BottomSheet({
             />
           </View>
           <ScrollView
+            {...focusedInputScrollProps}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
           >
             {children}
           </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={[styles.footer, isCompact && styles.hidden]}>{footer}</View>
+          ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
@@ -108,5 +127,7 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   content: { paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.xs },
+  compactContent: { paddingTop: spacing.md },
+  hidden: { display: 'none' },
   footer: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin, paddingTop: spacing.md },
 });

@@ -37,7 +37,8 @@ function IosDatePicker({ initialDate, onClose }: DatePickerProps): ReactNode {
   return (
     <Modal
       transparent
-      animationType="fade"
+      // An animated dismissal would block a dialog that the chosen date opens.
+      animationType="none"
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={() => onClose(null)}
     >

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { type ModalProps, StyleSheet } from 'react-native';
+import { type ModalProps, Platform, StyleSheet } from 'react-native';
 import Dialog from 'react-native-dialog';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { colors } from '@/theme';
 
@@ -18,10 +19,15 @@ export function DeviceDialogView({
   buttons,
   onRequestClose,
 }: DialogViewProps): ReactNode {
+  const keyboardHeight = useKeyboardState((state) => state.height);
   return (
     <Dialog.Container
       visible
       verticalButtons={buttons.length > 2}
+      // The library avoids the keyboard only on iOS, and an edge-to-edge window does not resize.
+      contentStyle={
+        Platform.OS === 'android' && input ? { marginBottom: keyboardHeight } : undefined
+      }
       onRequestClose={onRequestClose}
       {...MODAL_PROPS}
     >
@@ -53,6 +59,7 @@ export function DeviceDialogView({
           label={label}
           bold={kind === 'default'}
           color={kind === 'destructive' ? colors.error : colors.accentText}
+          style={Platform.OS === 'android' && styles.androidButton}
           onPress={onPress}
         />
       ))}
@@ -60,4 +67,8 @@ export function DeviceDialogView({
   );
 }
 
-const styles = StyleSheet.create({ error: { color: colors.error } });
+const styles = StyleSheet.create({
+  error: { color: colors.error },
+  // The library's padding gives a touch target of 35 dp.
+  androidButton: { paddingVertical: 15, paddingHorizontal: 12 },
+});

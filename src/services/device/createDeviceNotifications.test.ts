@@ -33,7 +33,11 @@ it('displays a notification that opens the app when pressed', async () => {
   expect(notifee.displayNotification).toHaveBeenCalledWith({
     title: 'Title',
     body: 'Body',
-    android: { channelId: 'solo-training', pressAction: { id: 'default' } },
+    android: {
+      channelId: 'solo-training',
+      smallIcon: 'ic_launcher_monochrome',
+      pressAction: { id: 'default' },
+    },
     ios: { sound: 'default' },
   });
 });

@@ -2,6 +2,9 @@ import notifee, { AndroidImportance, AuthorizationStatus } from '@notifee/react-
 
 import type { Notifications } from '../Notifications';
 
+/** Generated from `monochromeImage` in app.json. The status bar uses only an icon's alpha channel. */
+const ANDROID_ICON = 'ic_launcher_monochrome';
+
 async function hasPermission(): Promise<boolean> {
   const { authorizationStatus } = await notifee.getNotificationSettings();
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
@@ -28,7 +31,7 @@ export function createDeviceNotifications(): Notifications {
       await notifee.displayNotification({
         title,
         body,
-        android: { channelId, pressAction: { id: 'default' } },
+        android: { channelId, smallIcon: ANDROID_ICON, pressAction: { id: 'default' } },
         ios: { sound: 'default' },
       });
     },
