@@ -1,16 +1,15 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SheetEditor } from '@/components/sheetEditor/SheetEditor';
-import { Button } from '@/components/ui/Button';
+import { DeletedSheetState } from '@/components/sheets/DeletedSheetState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { StateMessage } from '@/components/ui/StateMessage';
 import { useGetSheetQuery } from '@/store/sheets/sheetsApi';
 
 /** `row` and `col` are the keys of the cell to select. `row` alone selects the whole row. */
@@ -25,13 +24,7 @@ export function SheetEditorScreen(): ReactNode {
     return (
       <Screen>
         <ScreenHeader title="Sheet" />
-        <StateMessage
-          icon="grid"
-          title="This sheet was deleted"
-          message="Your other sheets and your videos are not affected."
-        >
-          <Button label="Go to Sheets" onPress={() => router.dismissTo('/sheets')} />
-        </StateMessage>
+        <DeletedSheetState />
       </Screen>
     );
   }

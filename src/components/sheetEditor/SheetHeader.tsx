@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { formatCount } from '@/domain/format/formatQuantity';
 import type { SheetLayout } from '@/domain/sheets/types';
@@ -19,7 +18,7 @@ export function SheetHeader({ sheet, editor }: SheetHeaderProps): ReactNode {
   const dialogs = useDialogs();
   const goBack = useGoBack('/sheets');
   const { renameSheet, duplicateSheet, deleteSheet } = useSheetActions();
-  const { finishEditing, saveDraft } = editor.cellEditing;
+  const { finishEditing } = editor.cellEditing;
   const rowCount = sheet.rowKeys.length;
 
   function showSheetMenu(): void {
@@ -53,12 +52,6 @@ export function SheetHeader({ sheet, editor }: SheetHeaderProps): ReactNode {
     });
   }
 
-  /** An export includes the value that is being typed. The touch continues to the button. */
-  function saveBeforeExport(): boolean {
-    saveDraft();
-    return false;
-  }
-
   return (
     <ScreenHeader
       title={sheet.name}
@@ -77,9 +70,7 @@ export function SheetHeader({ sheet, editor }: SheetHeaderProps): ReactNode {
         testID="open-trends"
         onPress={() => finishEditing(() => router.navigate(`/sheet/${sheet.id}/trends`))}
       />
-      <View onStartShouldSetResponderCapture={saveBeforeExport}>
-        <ExportCsvButton sheetId={sheet.id} />
-      </View>
+      <ExportCsvButton sheetId={sheet.id} finishEditing={finishEditing} />
       <IconButton
         icon="ellipsis-horizontal"
         label="Sheet options"

@@ -42,8 +42,6 @@ export type CellEditing = {
   openEditor(address: CellAddress): void;
   /** Saves, closes and runs `nextAction`. For invalid text it asks, and the user may keep editing. */
   finishEditing(nextAction?: () => unknown): Promise<void>;
-  /** Saves valid text and keeps the editor open. */
-  saveDraft(): void;
 };
 
 type CellEditingOptions = {
@@ -176,5 +174,5 @@ export function useCellEditing({
     submitText: () => validateAndSave() && setDraft(null),
     moveToNextRow,
   };
-  return { selection, cell, input, openEditor, finishEditing, saveDraft };
+  return { selection, cell, input, openEditor, finishEditing };
 }
