@@ -28,6 +28,7 @@ test('sheets list', async ({ page }) => {
   await setFault(page, 'databaseFailure', false);
   await page.getByTestId('create-sheet').click();
   await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(page.getByText(/could not be saved/)).toBeHidden();
   await captureScreen(page, 'sheets-long-name');
 
   await page.getByRole('button', { name: 'Options for 100 m season' }).click();

@@ -20,12 +20,12 @@ type TemplateOption = { title: string; description: string; icon: IconName };
 const TEMPLATE_OPTIONS: Record<SheetTemplateId, TemplateOption> = {
   raceResults: {
     title: 'Race results',
-    description: 'Athlete, date, time, rank and gaps',
+    description: 'Times, ranks and gaps',
     icon: 'flag-outline',
   },
   lapSplits: {
     title: 'Lap splits',
-    description: 'Athlete, date, time and each lap',
+    description: 'Total time and each lap',
     icon: 'timer-outline',
   },
   blank: { title: 'Blank', description: 'Set up your own columns', icon: 'grid-outline' },

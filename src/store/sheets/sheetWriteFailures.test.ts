@@ -28,6 +28,8 @@ let sheetId: string;
 
 beforeEach(async () => {
   app = await startTestApp();
+  // Launch tasks finish first, so that every counted statement belongs to the write under test.
+  await jest.advanceTimersByTimeAsync(0);
   const rows = [
     ['Maya', '2027-01-09', '0:12.340'],
     ['Jonas', '2027-01-02', '0:12.900'],
