@@ -10,13 +10,10 @@ import { Overlay } from '../ui/Overlay';
 type ExportCsvButtonProps = {
   sheetId: string;
   /** Saves a value that is being typed, so that it is exported, and then calls `onFinished`. */
-  finishEditing?(onFinished: () => void): unknown;
+  finishEditing(onFinished: () => void): unknown;
 };
 
-export function ExportCsvButton({
-  sheetId,
-  finishEditing = (onFinished) => onFinished(),
-}: ExportCsvButtonProps): ReactNode {
+export function ExportCsvButton({ sheetId, finishEditing }: ExportCsvButtonProps): ReactNode {
   const runWithAccess = usePremiumGate();
   const [isPanelOpen, setIsPanelOpen] = useState(false);
 

@@ -13,6 +13,8 @@ import {
 import { relaunchServices } from '@dev/testing/createTestServices';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
+import { sheetsApi } from './sheetsApi';
+
 const UNDO_CONFLICT_MESSAGE = 'That undo was skipped, to keep a result that was saved later.';
 
 let app: TestApp;
@@ -95,6 +97,18 @@ describe('the history', () => {
     await Promise.all([undoTestEdit(app, sheetId), undoTestEdit(app, sheetId)]);
 
     expect(await readAthletes()).toEqual(['Maya', 'Jonas']);
+  });
+
+  it('refreshes a cached window after an undo', async () => {
+    const { initiate, select } = sheetsApi.endpoints.getCellWindow;
+    const args = { sheetId, rowKeys: [1], columnKeys: [1] };
+    await app.store.dispatch(initiate(args));
+    await setFirstAthlete('Priya');
+
+    await undoTestEdit(app, sheetId);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(select(args)(app.store.getState()).data?.[1]?.[1]?.value).toBe('Maya');
   });
 
   it('survives a relaunch', async () => {
