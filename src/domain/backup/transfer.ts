@@ -1,4 +1,4 @@
-/** React Native base64-encodes a whole request body on the JS thread, so chunks stay small. */
+/** Bounds the memory of a transfer, and the bytes that it repeats after an interruption. */
 export const CHUNK_SIZE_BYTES = 1024 * 1024;
 
 /** A transfer is marked as failed when its first attempt and this many retries have failed. */

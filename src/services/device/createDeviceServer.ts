@@ -7,7 +7,9 @@ import type { Server } from '../Server';
 export function createDeviceServer(): Server {
   return {
     baseUrl: parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL),
-    sendRequest: (config) => getAdapter('xhr')(config),
+    // The global fetch is expo/fetch, which passes bytes to native code and back. React Native's
+    // XMLHttpRequest converts them to and from base64 on the JS thread.
+    sendRequest: (config) => getAdapter('fetch')(config),
     openSocket({ url, firstMessage, onMessage, onClose }) {
       const socket = new WebSocket(url);
       socket.onopen = () => socket.send(firstMessage);
