@@ -1,23 +1,23 @@
 import { Asset } from 'expo-asset';
 
 import { insertMarkers } from '@/database/markerRepository';
+import { updateVideo } from '@/database/videoRepository';
 import type { MarkerKind } from '@/domain/timing/types';
 import { getClipFilePath } from '@/domain/video/clipPaths';
-import type { Video } from '@/domain/video/types';
+import type { GuideLine, Video } from '@/domain/video/types';
 import type { AppThunk } from '@/store/types';
 import { saveClip, type SaveClipOptions } from '@/store/videos/saveClip';
 
-export type SampleVideo = Pick<
-  SaveClipOptions,
-  'title' | 'createdAt' | 'soloSessionId' | 'overrides'
-> & {
+export type SampleVideo = Pick<SaveClipOptions, 'title' | 'createdAt' | 'soloSessionId'> & {
   /** The module ID of a bundled MP4 file. */
   clip: number;
+  guideLine?: GuideLine;
   markers: { kind: MarkerKind; timeMs: number; label?: string }[];
 };
 
 export function addSampleVideo({
   clip,
+  guideLine,
   markers,
   ...options
 }: SampleVideo): AppThunk<Promise<Video>> {
@@ -39,7 +39,10 @@ export function addSampleVideo({
         ...options,
         videoId,
         path,
-        writeRelatedRows: (session) => insertMarkers(session, markerRows),
+        async writeRelatedRows(session) {
+          await insertMarkers(session, markerRows);
+          if (guideLine) await updateVideo(session, videoId, { guideLine });
+        },
       }),
     );
   };

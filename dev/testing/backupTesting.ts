@@ -1,12 +1,13 @@
 import { getVideo } from '@/database/videoRepository';
 import { formatRecoveryCode } from '@/domain/backup/recoveryCode';
 import { getClipFilePath } from '@/domain/video/clipPaths';
-import type { Video } from '@/domain/video/types';
+import type { Video, VideoChanges } from '@/domain/video/types';
 import { selectIdentity } from '@/store/backup/backupSlice';
 import { planRestore } from '@/store/restore/planRestore';
 import { restoreApi } from '@/store/restore/restoreApi';
 import { updateSettings } from '@/store/settings/settingsThunks';
 import { saveClip } from '@/store/videos/saveClip';
+import { videosApi } from '@/store/videos/videosApi';
 
 import { activatePremium } from './activatePremium';
 import { createFourChunkClip } from './createFourChunkClip';
@@ -55,6 +56,15 @@ export async function addFourChunkVideo({ services, store }: TestApp, title = 'H
   const video = await store.dispatch(saveClip({ videoId, path, title }));
   await advanceQueue();
   return video;
+}
+
+export async function updateVideo(
+  { store }: TestApp,
+  { id: videoId }: Video,
+  changes: VideoChanges,
+) {
+  await store.dispatch(videosApi.endpoints.updateVideo.initiate({ videoId, changes }));
+  await advanceQueue();
 }
 
 /** Calls `getFailure` for each request to `route`, with the index of that request. */

@@ -1,11 +1,10 @@
-import { eq, inArray } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 
 import type { Session } from './Database';
-import { downloads, remoteDeletions } from './schema/backup';
+import { remoteDeletions } from './schema/backup';
 
 export async function enqueueRemoteDeletion(session: Session, videoId: string): Promise<void> {
   await session.insert(remoteDeletions).values({ videoId }).onConflictDoNothing();
-  await session.delete(downloads).where(eq(downloads.videoId, videoId));
 }
 
 export async function listRemoteDeletions(session: Session): Promise<string[]> {

@@ -27,6 +27,14 @@ export async function findNextDownload(session: Session): Promise<Download | nul
   return download ?? null;
 }
 
+export async function hasDownload(session: Session, videoId: string): Promise<boolean> {
+  return (await session.$count(downloads, eq(downloads.videoId, videoId))) > 0;
+}
+
+export async function removeDownload(session: Session, videoId: string): Promise<void> {
+  await session.delete(downloads).where(eq(downloads.videoId, videoId));
+}
+
 export async function updateDownload(
   session: Session,
   videoId: string,

@@ -67,9 +67,11 @@ export async function findNextUpload(session: Session): Promise<Upload | null> {
   return upload ?? null;
 }
 
-export async function hasUnsentMetadata(session: Session, video: Video): Promise<boolean> {
+/** Returns false if this database records no upload of the video's metadata. */
+export async function hasEditsSinceUpload(session: Session, video: Video): Promise<boolean> {
   const [upload] = await session.select().from(uploads).where(eq(uploads.videoId, video.id));
-  return upload?.sentRevision !== video.metadataRevision;
+  const sentRevision = upload?.sentRevision ?? 0;
+  return sentRevision > 0 && sentRevision < video.metadataRevision;
 }
 
 /** Does nothing if the video was deleted during its upload. */

@@ -1,11 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { storeEntitlement } from '@/store/entitlement/entitlementThunks';
+import { IDENTITY_STORAGE_KEY } from '@/store/identity/identityThunks';
 import { activatePremium } from '@dev/testing/activatePremium';
 import {
   addFourChunkVideo,
   advanceQueue,
   getRecoveryCode,
+  relaunchApp,
   startBackupApp,
 } from '@dev/testing/backupTesting';
 import { createTestServices } from '@dev/testing/createTestServices';
@@ -106,4 +108,16 @@ it('reveals the recovery code on request and copies it', async () => {
   await app.user.press(screen.getByRole('button', { name: 'Copy code' }));
 
   expect(app.services.clipboard.copyText).toHaveBeenCalledWith(getRecoveryCode(app));
+});
+
+it('says, until it is dismissed, that a phone which lost its secret has a new code', async () => {
+  const app = await startBackupApp();
+  await addFourChunkVideo(app);
+  app.services.secureStorage.values.delete(IDENTITY_STORAGE_KEY);
+  const { user } = await renderApp('/settings', (await relaunchApp(app)).services);
+  expect(await screen.findByText(/This phone has a new recovery code/)).toBeOnTheScreen();
+
+  await user.press(screen.getByRole('button', { name: 'OK' }));
+
+  expect(screen.queryByText(/This phone has a new recovery code/)).not.toBeOnTheScreen();
 });

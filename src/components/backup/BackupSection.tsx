@@ -17,6 +17,7 @@ import {
   describeFailures,
 } from './backupMessages';
 import { CloudUsageRow } from './CloudUsageRow';
+import { NewCodeNotice } from './NewCodeNotice';
 import { RestoreRow } from './RestoreRow';
 import { WifiOnlyRow } from './WifiOnlyRow';
 import { AppText } from '../ui/AppText';
@@ -43,6 +44,7 @@ function BackupControls(): ReactNode {
 
   return (
     <View style={styles.controls}>
+      <NewCodeNotice />
       <ListGroup>
         <SwitchRow
           icon="cloud-outline"

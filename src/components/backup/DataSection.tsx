@@ -32,7 +32,12 @@ export function DataSection(): ReactNode {
     });
     if (!isConfirmed) return;
     await dispatch(deleteAllData()).catch((error: unknown) =>
-      dispatch(showErrorToast(error, 'The deletion could not be completed. Try again.')),
+      dispatch(
+        showErrorToast(
+          error,
+          'The deletion could not start. Check your free storage and try again.',
+        ),
+      ),
     );
   });
 

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { selectDeletionStatus } from '@/store/backup/backupSlice';
-import { dismissDeletionNotice } from '@/store/dataDeletion/deleteAllData';
-import { showErrorToast } from '@/store/toastSlice';
+import { dismissIdentityNotice } from '@/store/identity/dismissIdentityNotice';
 
 import { Notice } from '../ui/Notice';
 
@@ -12,10 +11,6 @@ export function DeletionNotice({ onRetry }: { onRetry(): void }): ReactNode {
   const dispatch = useAppDispatch();
   const hasServer = useServices().server.baseUrl !== null;
   const status = useAppSelector((state) => selectDeletionStatus(state, hasServer));
-
-  function dismissNotice(): void {
-    dispatch(dismissDeletionNotice()).catch((error: unknown) => dispatch(showErrorToast(error)));
-  }
 
   switch (status) {
     case 'none':
@@ -46,7 +41,10 @@ export function DeletionNotice({ onRetry }: { onRetry(): void }): ReactNode {
               ? 'Deleted from this phone. Cloud deletion is confirmed.'
               : 'Deleted from this phone.'
           }
-          action={{ label: 'OK', onPress: dismissNotice }}
+          action={{
+            label: 'OK',
+            onPress: () => dispatch(dismissIdentityNotice({ wipeState: 'none' })),
+          }}
         />
       );
   }

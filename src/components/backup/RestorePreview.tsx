@@ -66,7 +66,7 @@ export function RestorePreview({
         />
       )}
       {!isOwnAccount && (
-        <Notice message="This code becomes this phone’s recovery code. The videos already on this phone stay." />
+        <Notice message="This code replaces this phone’s recovery code. The videos already here stay. Deleting on either phone also deletes from the backup." />
       )}
     </>
   );

@@ -33,6 +33,7 @@ export function PlayerStatus({ player }: { player: FramePlayer }): ReactNode {
       </AppText>
       <AppText variant="label" color="onSurfaceMuted" style={styles.text}>
         Its marks and times are still here.
+        {status === 'missing' && ' If it is backed up, restore it in Settings.'}
       </AppText>
       {status === 'unplayable' && (
         <Chip label="Try again" icon="refresh" onPress={() => player.open()} />

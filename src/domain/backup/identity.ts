@@ -12,6 +12,8 @@ const identitySchema = z.object({
   pendingDeletion: z.array(credentialsSchema),
   /** The state of the latest local wipe. */
   wipeState: z.enum(['none', 'started', 'failed', 'done']),
+  /** True until the user acknowledges that `current` replaces an account whose secret was lost. */
+  hasLostSecret: z.boolean(),
 });
 /** Stored as one value, so that every transition is atomic. */
 export type Identity = z.infer<typeof identitySchema>;
@@ -27,8 +29,8 @@ export function formatInstallId(digest: Uint8Array): string {
   return hex.replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
 }
 
-export function createIdentity(current: Credentials): Identity {
-  return { current, former: [], pendingDeletion: [], wipeState: 'none' };
+export function createIdentity(current: Credentials, hasLostSecret: boolean): Identity {
+  return { current, former: [], pendingDeletion: [], wipeState: 'none', hasLostSecret };
 }
 
 /** Returns null if `json` is absent or invalid. */
@@ -54,6 +56,7 @@ export function adoptAccount(identity: Identity, account: Credentials): Identity
     ...identity,
     current: account,
     former: omitAccount(listLiveAccounts(identity), account),
+    hasLostSecret: false,
   };
 }
 
@@ -73,6 +76,7 @@ export function startWipe(identity: Identity, newAccount: Credentials): Identity
     former: [],
     pendingDeletion: [...identity.pendingDeletion, ...listLiveAccounts(identity)],
     wipeState: 'started',
+    hasLostSecret: false,
   };
 }
 

@@ -14,6 +14,10 @@ export type RestorePlan = {
 
 type DownloadCounts = { doneCount: number; failedCount: number; pendingCount: number };
 
+export function listVideoIds(backups: readonly RemoteBackup[]): string[] {
+  return backups.map(({ videoId }) => videoId);
+}
+
 export function sumSizeBytes(backups: readonly RemoteBackup[]): number {
   return backups.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
 }

@@ -8,7 +8,7 @@ import { Backoff } from './Backoff';
 import { selectIsOnline } from './backupSlice';
 import { refreshDeviceConditions } from './pauseReasons';
 import { enqueueNewVideos, scheduleBackgroundTask } from './prepareQueue';
-import type { QueueContext } from './QueueContext';
+import { ACCOUNT_CHECKS, type QueueContext } from './QueueContext';
 import { reconcileAccounts } from './reconcileAccounts';
 import { runRemoteDeletions } from './runRemoteDeletions';
 import { findNextTransfer, runTransfer } from './runTransfer';
@@ -20,7 +20,7 @@ import { SerialWorker } from './SerialWorker';
  */
 export class BackupQueue {
   private readonly tokenCache = new Map<string, string>();
-  private readonly verifiedInstallIds = new Set<string>();
+  private readonly dueChecks = new Set(ACCOUNT_CHECKS);
   // Each kind of work has its own backoff, so one that keeps failing does not block the others.
   private readonly backoffs = {
     run: new Backoff(() => this.requestRun()),
@@ -48,6 +48,7 @@ export class BackupQueue {
   suspendDuring(action: () => Promise<void>): Promise<void> {
     return this.worker.suspendDuring(() => {
       this.resetBackoffs();
+      ACCOUNT_CHECKS.forEach((check) => this.dueChecks.add(check));
       return action();
     });
   }
@@ -78,7 +79,7 @@ export class BackupQueue {
       identity,
       client: this.createClient(identity.current, signal),
       createClient: (credentials) => this.createClient(credentials, signal),
-      verifiedInstallIds: this.verifiedInstallIds,
+      dueChecks: this.dueChecks,
     };
     await enqueueNewVideos(context);
     await scheduleBackgroundTask(context);
@@ -90,6 +91,7 @@ export class BackupQueue {
     if (transfer) {
       await backoffs.transfer.attemptJob(async () => {
         await runTransfer(context, transfer, backoffs.transfer);
+        this.dueChecks.add('formerAccounts');
         this.requestRun();
       });
     } else {

@@ -34,6 +34,10 @@ export const backupSlice = createSlice({
       if (payload.current.installId !== state.identity?.current.installId) state.usage = null;
       state.identity = payload;
     },
+    /** The next update of the identity stores this state. */
+    markWipeFailed(state) {
+      if (state.identity) state.identity.wipeState = 'failed';
+    },
     setTransfer(state, { payload }: PayloadAction<TransferProgress | null>) {
       state.transfer = payload;
     },
@@ -56,7 +60,8 @@ export const backupSlice = createSlice({
   },
 });
 
-export const { setDeviceConditions, setIdentity, setTransfer, setUsage } = backupSlice.actions;
+export const { markWipeFailed, setDeviceConditions, setIdentity, setTransfer, setUsage } =
+  backupSlice.actions;
 export const {
   selectIdentity,
   selectInstallId,

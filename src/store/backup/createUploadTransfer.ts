@@ -85,9 +85,10 @@ async function uploadVideo(
   { video, sentRevision }: Upload,
   runChunkLoop: RunChunkLoop,
 ): Promise<void> {
+  // A row without its clip comes from the phone's own backup, and can be older than the server's.
+  await assertClipExists(context, video);
   await ensureCurrentAccount(context);
   const { hasMetadata, offset, remoteKey } = await context.client.getStatus(video.id);
-  if (remoteKey === null) await assertClipExists(context, video);
   if (!hasMetadata || sentRevision !== video.metadataRevision) {
     await uploadMetadata(context, video.id);
   }

@@ -1,6 +1,7 @@
 import type { AccountClient } from '@/api/AccountClient';
 import { ignoreUnknownAccount } from '@/api/ApiError';
-import { requeueUnstoredVideos } from '@/database/uploadRepository';
+import { getBackupSummary, requeueUnstoredVideos } from '@/database/uploadRepository';
+import { listVideoIds } from '@/domain/backup/restore';
 
 import { setUsage } from './backupSlice';
 import { ensureCurrentAccount } from './ensureCurrentAccount';
@@ -9,28 +10,32 @@ import { selectDownloadPauseReason, selectUploadPauseReason } from './pauseReaso
 import type { QueueContext } from './QueueContext';
 import { deleteAccount } from './runRemoteDeletions';
 
-/** Once per launch, queues again each "done" video that the server no longer stores. */
+/**
+ * Queues again each "done" video that the server no longer stores. It also runs while uploads are
+ * off, so that a copy which another phone has deleted is not shown as backed up.
+ */
 async function verifyStoredVideos(context: QueueContext): Promise<void> {
-  const { client, database, dispatch, identity, verifiedInstallIds } = context;
-  if (verifiedInstallIds.has(identity.current.installId)) return;
+  const { client, database, dispatch, dueChecks, getState } = context;
+  const canUpload = selectUploadPauseReason(getState()) === null;
+  const { storedCount } = await database.read(getBackupSummary);
+  if (!canUpload && storedCount === 0) return;
 
-  await ensureCurrentAccount(context);
-  const { backups, usage } = await client.listBackups();
-  const storedVideoIds = backups.map(({ videoId }) => videoId);
+  const listing = await client.listBackups().catch(ignoreUnknownAccount);
+  const storedVideoIds = listVideoIds(listing?.backups ?? []);
   await database.write((session) => requeueUnstoredVideos(session, storedVideoIds));
-  verifiedInstallIds.add(identity.current.installId);
-  dispatch(setUsage(usage));
+  dueChecks.delete('storedVideos');
+  if (listing) dispatch(setUsage(listing.usage));
   dispatch(invalidateVideos());
 }
 
 async function listStoredVideoIds(client: AccountClient): Promise<string[]> {
   const listing = await client.listBackups().catch(ignoreUnknownAccount);
-  return listing?.backups.map(({ videoId }) => videoId) ?? [];
+  return listVideoIds(listing?.backups ?? []);
 }
 
 /** A former account stays while it holds any clip that the current account does not store. */
 async function deleteReplacedAccounts(context: QueueContext): Promise<void> {
-  const { client, createClient, identity } = context;
+  const { client, createClient, dueChecks, identity } = context;
   if (identity.former.length === 0) return;
 
   const storedVideoIds = new Set(await listStoredVideoIds(client));
@@ -40,9 +45,15 @@ async function deleteReplacedAccounts(context: QueueContext): Promise<void> {
       await deleteAccount(context, account);
     }
   }
+  dueChecks.delete('formerAccounts');
 }
 
 export async function reconcileAccounts(context: QueueContext): Promise<void> {
-  if (selectUploadPauseReason(context.getState()) === null) await verifyStoredVideos(context);
-  if (selectDownloadPauseReason(context.getState()) === null) await deleteReplacedAccounts(context);
+  const { dueChecks, getState } = context;
+  if (selectDownloadPauseReason(getState()) !== null) return;
+  // Settings can show the cloud usage only once the account exists.
+  if (selectUploadPauseReason(getState()) === null) await ensureCurrentAccount(context);
+
+  if (dueChecks.has('storedVideos')) await verifyStoredVideos(context);
+  if (dueChecks.has('formerAccounts')) await deleteReplacedAccounts(context);
 }

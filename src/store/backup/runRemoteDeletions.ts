@@ -16,7 +16,7 @@ export async function deleteAccount(
 
 /** Deletions need a connection of any type, and neither premium nor backup turned on. */
 export async function runRemoteDeletions(context: QueueContext): Promise<void> {
-  const { createClient, database, identity } = context;
+  const { createClient, database, dueChecks, identity } = context;
   for (const account of identity.pendingDeletion) await deleteAccount(context, account);
 
   for (const videoId of await database.read(listRemoteDeletions)) {
@@ -24,5 +24,6 @@ export async function runRemoteDeletions(context: QueueContext): Promise<void> {
       await createClient(account).deleteBackup(videoId).catch(ignoreUnknownAccount);
     }
     await database.write((session) => removeRemoteDeletions(session, [videoId]));
+    dueChecks.add('formerAccounts');
   }
 }

@@ -26,6 +26,8 @@ import { selectPremiumStatus } from '../entitlement/entitlementSlice';
 import { planRestore } from '../restore/planRestore';
 import { readClocks } from '../stopwatch/readClocks';
 import { startRun } from '../stopwatch/stopwatchSlice';
+import { importVideo } from '../videos/importVideo';
+import { saveThumbnail } from '../videos/saveThumbnail';
 
 const ATHLETE_NAME = 'Maya Okonkwo';
 
@@ -98,6 +100,54 @@ describe('the local wipe', () => {
     expect([...files.filesByPath.keys()]).toEqual([]);
   });
 
+  it('deletes a thumbnail that is saved while the files are being deleted', async () => {
+    const app = await startTestApp();
+    const video = await addFourChunkVideo(app);
+    jest.spyOn(app.services.videoPicker, 'clearCache').mockImplementationOnce(async () => {
+      await advanceQueue();
+      await app.store.dispatch(saveThumbnail(video));
+    });
+
+    await runDeletion(app);
+
+    expect([...app.services.files.filesByPath.keys()]).toEqual([]);
+  });
+
+  it('leaves no row or file of an import that is being parsed', async () => {
+    const app = await startTestApp();
+    const { files, videoPicker } = app.services;
+    videoPicker.selectClip('numbered/constant-30fps.mp4');
+    const pickedVideo = (await videoPicker.pickVideo())!;
+    const readRange = files.readRange.bind(files);
+    jest.spyOn(files, 'readRange').mockImplementationOnce(async (...range) => {
+      const bytes = await readRange(...range);
+      await runDeletion(app);
+      return bytes;
+    });
+
+    const result = app.store.dispatch(importVideo(pickedVideo));
+
+    await expect(result).rejects.toThrow('does not exist');
+    expect(await app.database.read(listVideoSummaries)).toEqual([]);
+    expect([...files.filesByPath.keys()]).toEqual([]);
+  });
+
+  it('deletes the other clips if one cannot be deleted', async () => {
+    const app = await startTestApp();
+    const { files } = app.services;
+    const { localUri: lockedPath } = await addFourChunkVideo(app);
+    await addFourChunkVideo(app);
+    jest.spyOn(files, 'deleteFile').mockImplementation(async (filePath) => {
+      if (filePath === lockedPath) throw new Error('EIO');
+      files.filesByPath.delete(filePath);
+    });
+
+    await runDeletion(app);
+
+    expect([...files.filesByPath.keys()]).toEqual([lockedPath]);
+    expect(getStatus(app)).toBe('failed');
+  });
+
   it('keeps no stored key except a new install ID', async () => {
     const app = await startAppWithData();
     const { services, store } = app;
@@ -150,13 +200,27 @@ describe('the local wipe', () => {
 
   it('keeps at the next launch a video that was added after a failed wipe', async () => {
     const app = await startAppWithData();
-    jest.spyOn(app.services.thumbnails, 'clearCache').mockRejectedValueOnce(new Error('EIO'));
+    jest.spyOn(app.services.thumbnails, 'clearCache').mockRejectedValue(new Error('EIO'));
     await runDeletion(app);
     await addFourChunkVideo(app, 'New video');
 
     const { database } = await relaunchApp(app);
 
     expect(await database.read(listVideoSummaries)).toMatchObject([{ title: 'New video' }]);
+  });
+
+  it('keeps at the next launch a video that was added after the outcome could not be stored', async () => {
+    const app = await startAppWithData();
+    jest.spyOn(app.services.thumbnails, 'clearCache').mockImplementationOnce(async () => {
+      jest.spyOn(app.services.secureStorage, 'setItem').mockRejectedValueOnce(new Error('EIO'));
+    });
+    await runDeletion(app);
+    await addFourChunkVideo(app, 'New video');
+
+    const relaunchedApp = await relaunchApp(app);
+
+    expect(await app.database.read(listVideoSummaries)).toMatchObject([{ title: 'New video' }]);
+    expect(getStatus(relaunchedApp)).toBe('failed');
   });
 
   it('deletes nothing if the request cannot be stored', async () => {

@@ -24,7 +24,7 @@ function resetStore(): AppThunk<void> {
 
 /**
  * Wipes the phone and queues the deletion of its accounts; selectDeletionStatus reports the outcome.
- * Rejects only if the secure storage fails.
+ * Rejects, and deletes nothing, if the request cannot be stored.
  */
 export function deleteAllData(): AppThunk {
   return (dispatch, _getState, { services }) =>
@@ -32,17 +32,7 @@ export function deleteAllData(): AppThunk {
       const newAccount = await createCredentials(services.crypto);
       // After this write, a launch completes the wipe and the queue deletes the accounts.
       await dispatch(updateIdentity((identity) => startWipe(identity, newAccount)));
-      try {
-        await dispatch(wipeLocalData());
-      } finally {
-        dispatch(resetStore());
-      }
-    });
-}
-
-export function dismissDeletionNotice(): AppThunk {
-  return (dispatch) =>
-    dispatch(getBackupQueue()).suspendDuring(async () => {
-      await dispatch(updateIdentity((identity) => ({ ...identity, wipeState: 'none' })));
+      await dispatch(wipeLocalData());
+      dispatch(resetStore());
     });
 }

@@ -1,4 +1,4 @@
-import { requeueUnstoredVideos } from '@/database/uploadRepository';
+import { getBackupSummary, requeueUnstoredVideos } from '@/database/uploadRepository';
 import { createIdentity, type Identity, parseIdentity } from '@/domain/backup/identity';
 
 import { selectIdentity, setIdentity } from '../backup/backupSlice';
@@ -30,11 +30,11 @@ function saveIdentity(identity: Identity): AppThunk<Promise<Identity>> {
 }
 
 function saveNewIdentity(): AppThunk<Promise<Identity>> {
-  return async (dispatch, _getState, { database, services: { crypto, keyValueStorage } }) => {
-    // Android's own backup restores the ID and the database, but not the secret.
-    const hasLostSecret = (await keyValueStorage.getItem(INSTALL_ID_STORAGE_KEY)) !== null;
+  return async (dispatch, _getState, { database, services: { crypto } }) => {
+    // Android's own backup restores the database, but not the secret.
+    const hasLostSecret = (await database.read(getBackupSummary)).storedCount > 0;
     if (hasLostSecret) await database.write((session) => requeueUnstoredVideos(session, []));
-    return dispatch(saveIdentity(createIdentity(await createCredentials(crypto))));
+    return dispatch(saveIdentity(createIdentity(await createCredentials(crypto), hasLostSecret)));
   };
 }
 

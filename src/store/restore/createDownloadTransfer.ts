@@ -1,5 +1,5 @@
 import { hasErrorCode } from '@/api/ApiError';
-import { updateDownload } from '@/database/downloadRepository';
+import { hasDownload, updateDownload } from '@/database/downloadRepository';
 import { calculateShortfallBytes } from '@/domain/backup/restore';
 import { TransferError } from '@/domain/backup/transfer';
 import type { RemoteBackup } from '@/domain/backup/types';
@@ -13,7 +13,7 @@ import type { RunChunkLoop, Transfer } from '../backup/Transfer';
 
 /** Appends one chunk to the partial file, provided that the rest of the clip fits on the phone. */
 async function downloadChunk(
-  { client, services: { files } }: QueueContext,
+  { client, database, services: { files } }: QueueContext,
   { videoId, sizeBytes }: RemoteBackup,
   offset: number,
   endOffset: number,
@@ -29,6 +29,9 @@ async function downloadChunk(
       ? new TransferError('missingBackup', `videoId ${videoId} is not stored`)
       : error;
   });
+  if (!(await database.read((session) => hasDownload(session, videoId)))) {
+    throw new TransferError('missingBackup', `videoId ${videoId} was deleted during its download`);
+  }
   await files.appendBytes(getDownloadFilePath(videoId), bytes);
   return endOffset;
 }

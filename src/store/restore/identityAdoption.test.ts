@@ -4,6 +4,7 @@ import {
   advanceQueue,
   createSecondPhoneServices,
   failRequest,
+  getBackupState,
   getCredentials,
   getRecoveryCode,
   getRemoteBackups,
@@ -12,6 +13,7 @@ import {
   startRestore,
   UPLOAD_ROUTE,
 } from '@dev/testing/backupTesting';
+import { startTestApp } from '@dev/testing/startTestApp';
 
 import { deleteAllData } from '../dataDeletion/deleteAllData';
 import { updateSettings } from '../settings/settingsThunks';
@@ -65,6 +67,18 @@ it('keeps the former account if one of its clips exceeds the quota of the recove
   expect(accounts.has(formerInstallId)).toBe(true);
 });
 
+it('does not list the accounts again after a write that changes no video', async () => {
+  const { target, code } = await startTwoPhones();
+  target.services.server.backend.quotaBytes = 5_000_000;
+  await startRestore(target, code);
+  target.services.server.requests.length = 0;
+
+  await target.store.dispatch(videosApi.endpoints.deleteDamagedClips.initiate());
+  await advanceQueue();
+
+  expect(target.services.server.requests).toEqual([]);
+});
+
 it('keeps the former account if it holds a clip that is not on the phone', async () => {
   const { target, ownVideo, accounts, formerInstallId, code } = await startTwoPhones();
   await target.database.write((session) => deleteVideoRow(session, ownVideo.id));
@@ -99,5 +113,29 @@ describe('while backup is off and the former account still exists', () => {
     await advanceQueue();
 
     expect(accounts.size).toBe(0);
+  });
+});
+
+describe('while backup is off and the other phone has deleted all data', () => {
+  async function startAfterDeletionElsewhere() {
+    const source = await startBackupApp();
+    const video = await addFourChunkVideo(source);
+    const target = await startTestApp(createSecondPhoneServices(source));
+    await startRestore(target, getRecoveryCode(source));
+    await source.store.dispatch(deleteAllData());
+    await advanceQueue();
+    return { app: await relaunchApp(target), video };
+  }
+
+  it('stops showing a restored video as backed up', async () => {
+    const { app, video } = await startAfterDeletionElsewhere();
+
+    expect(await getBackupState(app, video)).toBe('pending');
+  });
+
+  it('does not register the deleted account', async () => {
+    const { app } = await startAfterDeletionElsewhere();
+
+    expect(app.services.server.backend.accounts.size).toBe(0);
   });
 });

@@ -11,8 +11,7 @@ import {
   requeueUnstoredVideos,
 } from '@/database/uploadRepository';
 import { adoptAccount } from '@/domain/backup/identity';
-import type { RestorePlan } from '@/domain/backup/restore';
-import type { RemoteBackup } from '@/domain/backup/types';
+import { listVideoIds, type RestorePlan } from '@/domain/backup/restore';
 import { DOWNLOAD_DIRECTORY } from '@/domain/video/clipPaths';
 
 import { getBackupQueue } from '../backup/BackupQueue';
@@ -20,10 +19,6 @@ import { setTransfer } from '../backup/backupSlice';
 import { createQueryFn, databaseApi, type EndpointContext } from '../databaseApi';
 import { loadIdentity, updateIdentity } from '../identity/identityThunks';
 import { emptyDirectory } from '../videos/emptyDirectory';
-
-function listVideoIds(backups: RemoteBackup[]): string[] {
-  return backups.map(({ videoId }) => videoId);
-}
 
 /** Queues for the recovered account what this phone stored, or failed to store, in its own. */
 async function requeueOwnVideos(session: Session, plan: RestorePlan): Promise<void> {

@@ -1,6 +1,6 @@
 import { applyRemoteBackup } from '@/database/applyRemoteBackup';
 import type { Session } from '@/database/Database';
-import { hasUnsentMetadata } from '@/database/uploadRepository';
+import { hasEditsSinceUpload, markClipStored } from '@/database/uploadRepository';
 import { findVideo } from '@/database/videoRepository';
 import type { RemoteBackup } from '@/domain/backup/types';
 import { getClipFilePath, getDownloadFilePath } from '@/domain/video/clipPaths';
@@ -16,7 +16,9 @@ import { videosApi } from '../videos/videosApi';
 /** Applies `backup` to the video's row, unless that has newer edits. Resolves to null without a row. */
 async function updateExistingVideo(session: Session, backup: RemoteBackup): Promise<Video | null> {
   const video = await findVideo(session, backup.videoId);
-  if (video && !(await hasUnsentMetadata(session, video))) await applyRemoteBackup(session, backup);
+  if (!video) return null;
+  if (await hasEditsSinceUpload(session, video)) await markClipStored(session, video.id, video.id);
+  else await applyRemoteBackup(session, backup);
   return video;
 }
 

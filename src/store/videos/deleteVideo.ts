@@ -1,11 +1,12 @@
 import { enqueueRemoteDeletion } from '@/database/backupRepository';
+import { removeDownload } from '@/database/downloadRepository';
 import {
   enqueueFileDeletions,
   listFileDeletions,
   removeFileDeletion,
 } from '@/database/fileDeletionRepository';
 import { deleteVideoRow, findVideo } from '@/database/videoRepository';
-import { getThumbnailFilePath } from '@/domain/video/clipPaths';
+import { getDownloadFilePath, getThumbnailFilePath } from '@/domain/video/clipPaths';
 
 import type { StoreContext } from '../types';
 
@@ -25,8 +26,13 @@ export async function deleteVideo(videoId: string, context: StoreContext): Promi
   await context.database.write(async (session) => {
     const video = await findVideo(session, videoId);
     if (!video) return;
-    await enqueueFileDeletions(session, [video.localUri, getThumbnailFilePath(videoId)]);
+    await enqueueFileDeletions(session, [
+      video.localUri,
+      getThumbnailFilePath(videoId),
+      getDownloadFilePath(videoId),
+    ]);
     if (video.backupState !== 'none') await enqueueRemoteDeletion(session, videoId);
+    await removeDownload(session, videoId);
     await deleteVideoRow(session, videoId);
   });
   await completeFileDeletions(context);

@@ -17,19 +17,14 @@ export type SaveClipOptions = {
   /** Defaults to the current time. */
   createdAt?: number;
   soloSessionId?: string | null;
-  overrides?: Partial<
-    Pick<Video, 'slowMotionFactor' | 'guideLine' | 'metadataRevision' | 'backupState' | 'remoteKey'>
-  >;
   /** The result of readClipFile, if the caller has already parsed the file. */
   clipFile?: ClipFile;
   /** Runs in the transaction that inserts the video, after the insertion. */
   writeRelatedRows?(session: Session, video: Video): Promise<unknown>;
-  /** Receives the parsing progress in [0, 1]. */
-  onProgress?(progress: number): void;
 };
 
 function createVideo(
-  { videoId, path, title, soloSessionId = null, overrides }: SaveClipOptions,
+  { videoId, path, title, soloSessionId = null }: SaveClipOptions,
   { sizeBytes, metadata }: ClipFile,
   createdAt: number,
 ): Video {
@@ -50,7 +45,6 @@ function createVideo(
     metadataRevision: 1,
     backupState: 'none',
     remoteKey: null,
-    ...overrides,
   };
 }
 
@@ -62,8 +56,7 @@ function createVideo(
 export function saveClip(options: SaveClipOptions): AppThunk<Promise<Video>> {
   return async (dispatch, _getState, { services, database }) => {
     const createdAt = options.createdAt ?? services.clock.getWallTimeMs();
-    const clipFile =
-      options.clipFile ?? (await readClipFile(services, options.path, options.onProgress));
+    const clipFile = options.clipFile ?? (await readClipFile(services, options.path));
     const video = createVideo(options, clipFile, createdAt);
 
     await database.write(async (session) => {
