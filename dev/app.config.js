@@ -1,7 +1,12 @@
+const path = require('node:path');
+
 const { expo: productionConfig } = require('../app.json');
 
-// The root config's relative paths start at the repository root, one directory up.
-const rebasedConfig = JSON.parse(JSON.stringify(productionConfig).replaceAll('"./', '"../'));
+// The root config's relative paths start at the repository root. They become absolute, because
+// prebuild resolves some against the project root and others against the working directory.
+const rebasedConfig = JSON.parse(JSON.stringify(productionConfig), (_key, value) =>
+  typeof value === 'string' && value.startsWith('./') ? path.join(__dirname, '..', value) : value,
+);
 
 module.exports = {
   ...rebasedConfig,
