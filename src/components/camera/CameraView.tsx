@@ -22,7 +22,7 @@ export function CameraView({ controls, resizeMode }: CameraViewProps): ReactNode
   useTimingActivity();
 
   const pinchGesture = usePinchGesture({
-    runOnJS: true,
+    disableReanimated: true,
     onUpdate: (event) => controls.scaleZoom(event.scaleChange),
   });
 
