@@ -52,6 +52,31 @@ it('seeks in seconds', () => {
   expect(nativePlayer).toMatchObject({ currentTime: 1.25 });
 });
 
+it('precedes the first seek after playback with another target on Android only', () => {
+  const { player, nativePlayer } = createPlayer();
+  const targetsSec: number[] = [];
+  Object.defineProperty(nativePlayer, 'currentTime', {
+    set: (timeSec) => targetsSec.push(timeSec),
+  });
+  player.play(1);
+  player.pause();
+
+  player.seekTo(1250);
+  player.seekTo(2000);
+
+  expect(targetsSec).toEqual(Platform.select({ ios: [1.25, 2], android: [1.251, 1.25, 2] }));
+});
+
+it('requests 30 time updates per second of wall time at a rate of 0.25', () => {
+  const { player, nativePlayer } = createPlayer();
+
+  player.play(0.25);
+
+  expect(nativePlayer).toMatchObject({
+    timeUpdateEventInterval: Platform.select({ ios: 1 / 120, android: 1 / 30 }),
+  });
+});
+
 it('repeats a clamped seek once the duration has grown', () => {
   const { player, nativePlayer } = createPlayer();
   player.seekTo(4010);

@@ -15,11 +15,17 @@ function createPlayer(options: VideoPlayerOptions): VideoPlayer {
   player.allowsExternalPlayback = false;
 
   let isReady = false;
+  let hasPlayedSinceSeek = false;
   let interruptionTimer: ReturnType<typeof setTimeout> | undefined;
   let durationTimer: ReturnType<typeof setInterval> | undefined;
 
   function seekTo(timeMs: number): void {
     clearInterval(durationTimer);
+    // ExoPlayer ignores a seek to its current millisecond, although playback has already sent up to
+    // 50 ms of later frames to the screen. Of two different targets, the second is always applied.
+    if (hasPlayedSinceSeek && Platform.OS === 'android') player.currentTime = (timeMs + 1) / 1000;
+    hasPlayedSinceSeek = false;
+
     const { duration } = player;
     player.currentTime = timeMs / 1000;
     if (timeMs / 1000 <= duration) return;
@@ -68,9 +74,12 @@ function createPlayer(options: VideoPlayerOptions): VideoPlayer {
     play(rate) {
       clearInterval(durationTimer);
       clearTimeout(interruptionTimer);
+      hasPlayedSinceSeek = true;
       // Setting playbackRate starts a paused iOS player, so it is set only here.
       player.playbackRate = rate;
-      player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
+      // iOS measures the interval in file time, and Android in wall time.
+      player.timeUpdateEventInterval =
+        TIME_UPDATE_INTERVAL_SEC * (Platform.OS === 'ios' ? rate : 1);
       player.play();
     },
     pause() {
