@@ -40,17 +40,39 @@ it('aligns both players exactly on pause', async () => {
 });
 
 it.each([
-  [40, 0],
-  [300, 1],
-])('responds to a drift of %d ms with %d seeks', async (driftMs, expectedSeekCount) => {
-  const { transport, videoPlayers } = await createLockedPlayers([{}, {}]);
+  [-300, 1.3],
+  [-40, 1],
+  [300, 0.7],
+])('responds to a drift of %d ms with a rate of %d', async (driftMs, expectedRate) => {
+  const { transport, videoPlayers } = await createLockedPlayers([{ fps: 50 }, { fps: 50 }]);
   transport.play();
   videoPlayers[1].timeMs += driftMs;
+
+  jest.advanceTimersByTime(500);
+
+  expect(videoPlayers[1].rate).toBeCloseTo(expectedRate);
+});
+
+it('removes a drift without a seek, and then restores the rate', async () => {
+  const { transport, videoPlayers } = await createLockedPlayers([{}, {}]);
+  transport.play();
+  videoPlayers[1].timeMs -= 300;
   videoPlayers[1].seekTargetsMs.length = 0;
 
-  jest.advanceTimersByTime(5000);
+  jest.advanceTimersByTime(3000);
 
-  expect(videoPlayers[1].seekTargetsMs).toHaveLength(expectedSeekCount);
+  expect(videoPlayers[1]).toMatchObject({ rate: 1, seekTargetsMs: [] });
+  expect(Math.abs(videoPlayers[1].timeMs - videoPlayers[0].timeMs)).toBeLessThan(90);
+});
+
+it('does not treat the frame interval of the slower clip as drift', async () => {
+  const { transport, videoPlayers } = await createLockedPlayers([{ fps: 25 }, { fps: 240 }]);
+  transport.setSpeed(0.25);
+  transport.play();
+
+  jest.advanceTimersByTime(8000);
+
+  expect(videoPlayers.map(({ timeMs }) => Math.round(timeMs))).toEqual([2020, 2002]);
 });
 
 it.each([
@@ -115,4 +137,51 @@ it('pauses once the system has paused both players', async () => {
   jest.advanceTimersByTime(100);
 
   expect(transport.getState()).toMatchObject({ isPlaying: false, frameIndex: 30 });
+});
+
+it('stops on the last step when both clips end together', async () => {
+  const { transport, videoPlayers, getFrameIndexes } = await createLockedPlayers([
+    { fps: 60, frameCount: 30 },
+    { fps: 120, frameCount: 60 },
+  ]);
+  transport.play();
+  jest.advanceTimersByTime(500);
+
+  videoPlayers.forEach(({ options }) => options.onEnd());
+  jest.advanceTimersByTime(100);
+
+  expect(getFrameIndexes()).toEqual([29, 59]);
+});
+
+it('follows the ready player while the other one is loading', async () => {
+  const { transport, players } = await createLockedPlayers([{}, {}]);
+  players[0].close();
+
+  transport.play();
+  jest.advanceTimersByTime(2000);
+  transport.pause();
+
+  expect(transport.getState().frameIndex).toBe(120);
+});
+
+it('starts a player at the current time once it has loaded', async () => {
+  const { transport, players } = await createLockedPlayers([{}, {}]);
+  players[0].close();
+  transport.play();
+  jest.advanceTimersByTime(2000);
+
+  await players[0].open();
+  jest.advanceTimersByTime(15);
+
+  expect(players[0].getState()).toMatchObject({ isPlaying: true, frameIndex: 120 });
+});
+
+it('replays the shorter clip if only the unplayable clip has frames left', async () => {
+  const { transport, videoPlayers } = await createLockedPlayers([{ frameCount: 30 }, {}]);
+  videoPlayers[1].options.onError();
+  transport.seekToFrame(29);
+
+  transport.play();
+
+  expect(transport.getState()).toMatchObject({ isPlaying: true, frameIndex: 0 });
 });

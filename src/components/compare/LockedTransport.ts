@@ -10,34 +10,51 @@ import {
 import { getLocalFrameIntervalMs, getNearestFrameIndex } from '@/domain/timing/frameTable';
 import type { FrameTable } from '@/domain/video/types';
 
-import type { Transport, TransportState } from '../player/Transport';
+import type { FramePlayer } from '../player/FramePlayer';
+import { isOnLastFrame, type Transport, type TransportState } from '../player/Transport';
 
 const SYNC_INTERVAL_MS = 33;
-/** A correction is a visible seek, so drift is checked about once a second. */
-const SYNCS_PER_DRIFT_CHECK = 30;
+const SYNCS_PER_DRIFT_CHECK = 15;
 /** In wall time. A smaller difference can be the delay between the players' time updates. */
 const MAX_DRIFT_MS = 70;
+/** The wall time in which a corrected speed would remove the whole drift. */
+const CORRECTION_DURATION_MS = 1000;
+const MAX_SPEED_CORRECTION = 0.5;
 /** The limit of expo-video's playbackRate. */
 const MAX_PLAYER_SPEED = 16;
 
-type TrackPlayer = { track: Track; player: Transport };
+type TrackPlayer = { track: Track; player: FramePlayer };
 
 function getPlayerTimeMs({ track, player }: TrackPlayer): number {
   return getTimelineTimeMs(track, track.frameTable[player.getState().frameIndex]);
 }
 
-function hasDrifted({ track, player }: TrackPlayer, timelineTimeMs: number): boolean {
-  const { frameTable } = track;
-  const { frameIndex, speed } = player.getState();
-  const driftMs = Math.abs(
-    frameTable[frameIndex] - frameTable[getTrackFrameIndex(track, timelineTimeMs)],
-  );
-  return driftMs > MAX_DRIFT_MS * speed + getLocalFrameIntervalMs(frameTable, frameIndex);
+/** Returns the resolution of getPlayerTimeMs. */
+function getFrameIntervalMs({ track, player }: TrackPlayer): number {
+  return getLocalFrameIntervalMs(track.frameTable, player.getState().frameIndex) / track.timeScale;
+}
+
+function canPlay({ track, player }: TrackPlayer, timelineTimeMs: number): boolean {
+  return player.getState().status === 'ready' && isTrackActive(track, timelineTimeMs);
+}
+
+/** Returns the factor on the speed of `follower` that brings it back to `reference`. */
+function calculateSpeedCorrection(
+  follower: TrackPlayer,
+  reference: TrackPlayer,
+  speed: number,
+): number {
+  const lagMs = getPlayerTimeMs(reference) - getPlayerTimeMs(follower);
+  const resolutionMs = Math.max(getFrameIntervalMs(reference), getFrameIntervalMs(follower));
+  if (Math.abs(lagMs) <= MAX_DRIFT_MS * speed + resolutionMs) return 1;
+  const correction = lagMs / (CORRECTION_DURATION_MS * speed);
+  return 1 + clamp(correction, -MAX_SPEED_CORRECTION, MAX_SPEED_CORRECTION);
 }
 
 /**
  * Drives two players from one timeline. While paused, both follow its step. While playing, the
- * timeline follows the reference player, and the other player is corrected to it.
+ * timeline follows the reference player, and the other player is corrected to it through its
+ * speed. A seek would leave that player behind again, by the time that the seek takes.
  */
 export class LockedTransport implements Transport {
   readonly frameTable: FrameTable;
@@ -46,12 +63,14 @@ export class LockedTransport implements Transport {
   private readonly trackPlayers: Pair<TrackPlayer>;
   /** Undefined while paused. */
   private reference: TrackPlayer | undefined;
+  /** The players that could not start with playback: they are loading, or their clip begins later. */
+  private readonly pendingPlayers = new Set<TrackPlayer>();
   private syncTimer: ReturnType<typeof setInterval> | undefined;
 
   /** Starts at timeline time 0, so `players` must be paused on the timeline's anchor frames. */
   constructor(
     readonly timeline: Timeline,
-    players: Pair<Transport>,
+    players: Pair<FramePlayer>,
     speed = 1,
   ) {
     this.frameTable = timeline.stepTimesMs;
@@ -82,6 +101,7 @@ export class LockedTransport implements Transport {
   seekToFrame(frameIndex: number): void {
     clearInterval(this.syncTimer);
     this.reference = undefined;
+    this.pendingPlayers.clear();
     this.updateState({
       frameIndex: clamp(frameIndex, 0, this.frameTable.length - 1),
       isPlaying: false,
@@ -100,14 +120,21 @@ export class LockedTransport implements Transport {
     this.trackPlayers.forEach(({ player }) => player.setScrubbing(isScrubbing));
   }
 
+  /** If neither player can play from the current step, starts from the first step where one can. */
   play(): void {
     if (this.state.isPlaying) return;
-    this.applySpeed();
-    for (const { track, player } of this.trackPlayers) {
-      if (isTrackActive(track, this.getTimeMs())) player.play();
+    if (!this.canPlayAtTime(this.getTimeMs())) {
+      const stepIndex = this.frameTable.findIndex((timeMs) => this.canPlayAtTime(timeMs));
+      if (stepIndex === -1) return;
+      this.seekToFrame(stepIndex);
+    }
+
+    for (const trackPlayer of this.trackPlayers) {
+      this.applySpeed(trackPlayer);
+      if (canPlay(trackPlayer, this.getTimeMs())) trackPlayer.player.play();
+      else this.pendingPlayers.add(trackPlayer);
     }
     this.reference = this.findPlayingPlayer();
-    if (!this.reference) return;
 
     let syncCount = 0;
     this.syncTimer = setInterval(() => {
@@ -125,42 +152,65 @@ export class LockedTransport implements Transport {
 
   setSpeed(speed: number): void {
     this.updateState({ speed });
-    this.applySpeed();
+    this.trackPlayers.forEach((trackPlayer) => this.applySpeed(trackPlayer));
   }
 
   private getTimeMs(): number {
     return this.frameTable[this.state.frameIndex];
   }
 
+  private canPlayAtTime(timeMs: number): boolean {
+    return this.trackPlayers.some((trackPlayer) => canPlay(trackPlayer, timeMs));
+  }
+
   private findPlayingPlayer(): TrackPlayer | undefined {
     return this.trackPlayers.find(({ player }) => player.getState().isPlaying);
   }
 
-  private applySpeed(): void {
+  /** Returns the chosen speed, limited to what both players support. */
+  private getTimelineSpeed(): number {
     const maxSpeeds = this.timeline.tracks.map(({ timeScale }) => MAX_PLAYER_SPEED / timeScale);
-    const speed = Math.min(this.state.speed, ...maxSpeeds);
-    this.trackPlayers.forEach(({ track, player }) => player.setSpeed(speed * track.timeScale));
+    return Math.min(this.state.speed, ...maxSpeeds);
+  }
+
+  private applySpeed({ track, player }: TrackPlayer, correction = 1): void {
+    const speed = Math.min(
+      this.getTimelineSpeed() * track.timeScale * correction,
+      MAX_PLAYER_SPEED,
+    );
+    if (speed !== player.getState().speed) player.setSpeed(speed);
   }
 
   private synchronizePlayers(shouldCorrectDrift: boolean): void {
     const reference = this.findPlayingPlayer();
     if (!reference) {
-      this.pause();
+      const haveBothEnded = this.trackPlayers.every(({ player }) => isOnLastFrame(player));
+      if (haveBothEnded) this.seekToFrame(this.frameTable.length - 1);
+      else this.pause();
       return;
     }
     this.reference = reference;
     const timeMs = getPlayerTimeMs(reference);
     this.updateState({ frameIndex: getNearestFrameIndex(this.frameTable, timeMs) });
+    this.startPendingPlayers(timeMs);
+    if (shouldCorrectDrift) this.correctDrift(reference);
+  }
 
+  private startPendingPlayers(timeMs: number): void {
+    for (const trackPlayer of this.pendingPlayers) {
+      if (!canPlay(trackPlayer, timeMs)) continue;
+      this.pendingPlayers.delete(trackPlayer);
+      trackPlayer.player.seekToFrame(getTrackFrameIndex(trackPlayer.track, timeMs));
+      trackPlayer.player.play();
+    }
+  }
+
+  /** Also resets `reference`, which may have been corrected before the other clip ended. */
+  private correctDrift(reference: TrackPlayer): void {
+    const speed = this.getTimelineSpeed();
     for (const trackPlayer of this.trackPlayers) {
-      const { track, player } = trackPlayer;
-      const { isPlaying, frameIndex } = player.getState();
-      const isWaitingToStart = !isPlaying && frameIndex === 0;
-      const needsCorrection = isPlaying && shouldCorrectDrift && hasDrifted(trackPlayer, timeMs);
-      if (isTrackActive(track, timeMs) && (isWaitingToStart || needsCorrection)) {
-        player.seekToFrame(getTrackFrameIndex(track, timeMs));
-        player.play();
-      }
+      if (!trackPlayer.player.getState().isPlaying) continue;
+      this.applySpeed(trackPlayer, calculateSpeedCorrection(trackPlayer, reference, speed));
     }
   }
 

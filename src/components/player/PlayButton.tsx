@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 
 import { useTransportState } from '@/hooks/useTransportState';
 
-import type { Transport } from './Transport';
+import { isOnLastFrame, type Transport } from './Transport';
 import { IconButton } from '../ui/IconButton';
 
 export const PlayButton = memo(function PlayButton({
@@ -13,8 +13,7 @@ export const PlayButton = memo(function PlayButton({
   const isPlaying = useTransportState(transport, (state) => state.isPlaying);
 
   function startPlayback(): void {
-    const isAtEnd = transport.getState().frameIndex === transport.frameTable.length - 1;
-    if (isAtEnd) transport.seekToFrame(0);
+    if (isOnLastFrame(transport)) transport.seekToFrame(0);
     transport.play();
   }
 

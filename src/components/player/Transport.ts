@@ -19,6 +19,10 @@ export type Transport = {
   setSpeed(speed: number): void;
 };
 
+export function isOnLastFrame(transport: Transport): boolean {
+  return transport.getState().frameIndex === transport.frameTable.length - 1;
+}
+
 /** Pauses and moves by `frameCount`, which may be negative. Returns false if already at the end. */
 export function stepFrames(transport: Transport, frameCount: number): boolean {
   transport.pause();
