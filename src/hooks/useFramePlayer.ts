@@ -2,28 +2,25 @@ import { useEffect, useState } from 'react';
 
 import { FramePlayer, type FramePlayerOptions } from '@/components/player/FramePlayer';
 
+import { useIsInForeground } from './useIsInForeground';
 import { useServices } from './useServices';
 
 /**
- * Returns a player that is open while the caller is mounted. Its state never re-renders the caller.
- * `options` are read once, so key the caller by clip.
+ * Returns a player whose state never re-renders the caller. `options` are read once, so key the
+ * caller by clip. It is open only while its screen is focused and the app is in the foreground,
+ * and it reopens on the same frame. A hidden player would hold one of the few hardware decoders,
+ * and a paused Android player displays a later frame once its surface has been recreated.
  */
-export function useFramePlayer(options: FramePlayerOptions): FramePlayer {
+export function useFramePlayer(options: FramePlayerOptions, isScreenFocused = true): FramePlayer {
   const services = useServices();
   const [player] = useState(() => new FramePlayer(services, options));
+  const isVisible = useIsInForeground() && isScreenFocused;
 
   useEffect(() => {
+    if (!isVisible) return;
     player.open();
-    const unsubscribe = services.appLifecycle.subscribe((isInForeground) => {
-      // Android discards the video surface in the background, and a seek redraws the frame.
-      if (isInForeground) player.seekToFrame(player.getState().frameIndex);
-      else player.pause();
-    });
-    return () => {
-      unsubscribe();
-      player.close();
-    };
-  }, [player, services]);
+    return () => player.close();
+  }, [isVisible, player]);
 
   return player;
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import * as resultRows from '@/components/markerEditor/resultRows';
@@ -90,6 +91,33 @@ describe('moving through the clip', () => {
     await act(() => services.appLifecycle.setInForeground(false));
 
     expect(getButton('Play')).toBeOnTheScreen();
+  });
+
+  it('replaces the player on the same frame after the app was in the background', async () => {
+    const { services } = await renderMarkerEditor(RACE);
+
+    await act(() => services.appLifecycle.setInForeground(false));
+    await act(() => services.appLifecycle.setInForeground(true));
+
+    expect(services.videoPlayback.players).toMatchObject([{ isReleased: true }, { timeMs: 1010 }]);
+  });
+
+  it('releases the player under another screen', async () => {
+    const { services } = await renderMarkerEditor(RACE);
+
+    await act(() => router.navigate('/premium'));
+
+    expect(services.videoPlayback.players).toMatchObject([{ isReleased: true }]);
+  });
+
+  it('returns from another screen to the same frame', async () => {
+    const { user, services } = await renderMarkerEditor(RACE);
+    await user.press(getButton('Next frame'));
+
+    await act(() => router.navigate('/premium'));
+    await act(() => router.back());
+
+    expect(services.videoPlayback.players[1]).toMatchObject({ timeMs: 1030, isReleased: false });
   });
 
   it('jumps to the frame of a pressed result', async () => {

@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
 
 import { calculateOffsetMs, type CompareClip } from '@/domain/compare/compareClip';
 import { mapPair, type Pair } from '@/domain/compare/pair';
@@ -21,12 +21,10 @@ export type Comparison = {
 };
 
 function useClipPlayer({ video, frameTable, startFrameIndex }: CompareClip): FramePlayer {
-  return useFramePlayer({
-    path: video.localUri,
-    frameTable,
-    initialFrameIndex: startFrameIndex,
-    isMuted: true,
-  });
+  return useFramePlayer(
+    { path: video.localUri, frameTable, initialFrameIndex: startFrameIndex, isMuted: true },
+    useIsFocused(),
+  );
 }
 
 /** Opens both clips, locked at their start markers. Key the caller by the clips. */
@@ -44,7 +42,7 @@ export function useComparison(clips: Pair<CompareClip>): Comparison {
   const [lock, setLock] = useState(() => createLock(startFrameIndexes));
   const [isLocked, setIsLocked] = useState(true);
   const { transport } = lock;
-  useFocusEffect(useCallback(() => () => transport.pause(), [transport]));
+  useEffect(() => () => transport.pause(), [transport]);
 
   function pausePlayers(): void {
     transport.pause();

@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { memo, type ReactNode, useCallback, useMemo, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { memo, type ReactNode, useMemo, useState } from 'react';
 
 import { getNearestFrameIndex } from '@/domain/timing/frameTable';
 import { findStartMarker } from '@/domain/timing/markers';
@@ -49,19 +49,14 @@ export const MarkerEditor = memo(function MarkerEditor({
   const focusedMarker = markers.find(({ id }) => id === focusedMarkerId) ?? null;
   const [sheetMarker, setSheetMarker] = useState<Marker | null>(null);
 
-  const player = useFramePlayer({
-    path: video.localUri,
-    frameTable,
-    initialFrameIndex: getNearestFrameIndex(
-      frameTable,
-      (focusedMarker ?? results.start)?.timeMs ?? 0,
-    ),
-  });
+  const initialTimeMs = (focusedMarker ?? results.start)?.timeMs ?? 0;
+  const initialFrameIndex = getNearestFrameIndex(frameTable, initialTimeMs);
+  const isFocused = useIsFocused();
+  const player = useFramePlayer({ path: video.localUri, frameTable, initialFrameIndex }, isFocused);
   const edits = useMarkerEdits(video.id, player, setFocusedMarkerId);
 
   useTimingActivity();
   useStaleSheetGuard(video.id);
-  useFocusEffect(useCallback(() => () => player.pause(), [player]));
 
   const contextValue: EditorContextValue = {
     ...results,
