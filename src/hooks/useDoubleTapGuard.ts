@@ -2,7 +2,7 @@ import { useRef } from 'react';
 
 import { useServices } from './useServices';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /**
  * Returns a function that runs its action unless the previous one has just run. It is for controls

@@ -1,9 +1,10 @@
 import type { ComponentType } from 'react';
+import type { GestureResponderEvent } from 'react-native';
 
 export type DialogButton = {
   label: string;
   kind: 'default' | 'cancel' | 'destructive';
-  onPress(): void;
+  onPress(event?: GestureResponderEvent): void;
 };
 
 export type DialogViewProps = {

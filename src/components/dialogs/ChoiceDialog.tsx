@@ -4,6 +4,8 @@ import type { ChoiceOptions } from '@/hooks/useDialogs';
 import { useServices } from '@/hooks/useServices';
 import type { DialogButton } from '@/services/DialogView';
 
+import { isRetargetedTap } from '../ui/retargetedTaps';
+
 export function ChoiceDialog<Value>({
   title,
   message,
@@ -20,7 +22,9 @@ export function ChoiceDialog<Value>({
   const choiceButtons = choices.map(({ label, value, isDestructive }): DialogButton => ({
     label,
     kind: isDestructive ? 'destructive' : 'default',
-    onPress: () => onClose(value),
+    onPress: (event) => {
+      if (!isRetargetedTap(event)) onClose(value);
+    },
   }));
   // Both platforms put Cancel first in a row of two buttons, and last in a stack of more.
   const buttons =

@@ -36,7 +36,7 @@ it.each([
   expect(await confirmation).toBe(expected);
 });
 
-it('shows a queued dialog 100 ms after the previous one closes', async () => {
+it('shows a queued dialog 300 ms after the previous one closes', async () => {
   const dialogs = await renderDialogs();
   await act(() => {
     void dialogs.showAlert({ title: 'First' });
@@ -44,11 +44,23 @@ it('shows a queued dialog 100 ms after the previous one closes', async () => {
   });
 
   await fireEvent.press(screen.getByRole('button', { name: 'OK' }));
-  await act(() => jest.advanceTimersByTime(99));
+  await act(() => jest.advanceTimersByTime(299));
   expect(screen.queryByText('Second')).not.toBeOnTheScreen();
 
   await act(() => jest.advanceTimersByTime(1));
   expect(screen.getByText('Second')).toBeOnTheScreen();
+});
+
+it('blocks touches for 300 ms after a dialog closes', async () => {
+  const dialogs = await renderDialogs();
+  await act(() => void dialogs.showAlert({ title: 'First' }));
+
+  await fireEvent.press(screen.getByRole('button', { name: 'OK' }));
+  await act(() => jest.advanceTimersByTime(299));
+  expect(screen.getByTestId('touch-blocker')).toBeOnTheScreen();
+
+  await act(() => jest.advanceTimersByTime(1));
+  expect(screen.queryByTestId('touch-blocker')).not.toBeOnTheScreen();
 });
 
 it('shows the validation message instead of submitting a prompt', async () => {

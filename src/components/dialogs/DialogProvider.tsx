@@ -13,8 +13,11 @@ import { ChoiceDialog } from './ChoiceDialog';
 import { MenuSheet } from './MenuSheet';
 import { PromptDialog } from './PromptDialog';
 
-/** iOS can drop a Modal presented during another's dismissal, and its empty host blocks touches. */
-const DISMISSAL_DURATION_MS = 100;
+/**
+ * For this long after a dialog closes, the screen ignores the second tap of a double tap. The next
+ * dialog also waits, because iOS can drop a Modal that is presented during another's dismissal.
+ */
+const DISMISSAL_DURATION_MS = 300;
 
 /** Shows menus and dialogs above `children`. Dialogs are queued and appear one at a time. */
 export function DialogProvider({ children }: { children: ReactNode }): ReactNode {
@@ -75,6 +78,9 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
         {children}
       </View>
       {menu && <MenuSheet key={menu.title} {...menu} onClose={() => setMenu(null)} />}
+      {(dialogQueue.length > 0 || isDismissing) && (
+        <View collapsable={false} testID="touch-blocker" style={StyleSheet.absoluteFill} />
+      )}
       {!isDismissing && dialogQueue[0]}
     </DialogsContext>
   );

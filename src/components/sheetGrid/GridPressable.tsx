@@ -4,6 +4,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { ROW_HEIGHT } from '@/domain/grid/gridGeometry';
 import { colors } from '@/theme';
 
+import { ignoreRetargetedTaps } from '../ui/retargetedTaps';
 import type { TouchableProps } from '../ui/Touchable';
 
 /** A cell or a header. Hundreds are mounted at once, so it has none of Touchable's animation. */
@@ -13,6 +14,7 @@ export function GridPressable({ style, ...pressableProps }: TouchableProps): Rea
       role="button"
       style={({ pressed }) => [styles.box, style, pressed && styles.pressed]}
       {...pressableProps}
+      {...ignoreRetargetedTaps(pressableProps)}
     />
   );
 }

@@ -10,6 +10,7 @@ import { colors, durationsMs, radii, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ignoreRetargetedTaps } from './retargetedTaps';
 
 /** The height of the header, one text field and the footer. */
 const MIN_FULL_PANEL_HEIGHT = 260;
@@ -60,7 +61,7 @@ export function BottomSheet({
           aria-hidden
           tabIndex={-1}
           style={StyleSheet.absoluteFill}
-          onPress={() => onClose()}
+          {...ignoreRetargetedTaps({ onPress: () => onClose() })}
         />
       </Animated.View>
       <KeyboardAvoidingView

@@ -10,6 +10,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import { durationsMs } from '@/theme';
 
+import { ignoreRetargetedTaps } from './retargetedTaps';
+
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_SCALE = 0.97;
 
@@ -19,19 +21,16 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'children'> & {
 };
 
 /** The base of every control. With Reduce Motion on, Reanimated skips the transition. */
-export function Touchable({
-  style,
-  onPressIn,
-  onPressOut,
-  ...pressableProps
-}: TouchableProps): ReactNode {
+export function Touchable({ style, onPressOut, ...pressableProps }: TouchableProps): ReactNode {
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const { onPressIn, ...pressHandlers } = ignoreRetargetedTaps(pressableProps);
 
   return (
     <AnimatedPressable
       role="button"
       {...pressableProps}
+      {...pressHandlers}
       style={[style, pressableProps.disabled && styles.disabled, scaleStyle]}
       onPressIn={(event) => {
         onPressIn?.(event);
