@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { BACKUP_SCOPE_MESSAGE } from '@/components/backup/backupMessages';
+import { BackupOffNotice } from '@/components/backup/BackupOffNotice';
 import { BackupPage } from '@/components/backup/BackupPage';
 import { RecoveryCodeCard } from '@/components/backup/RecoveryCodeCard';
 import { AppText } from '@/components/ui/AppText';
@@ -15,11 +16,9 @@ import { useCopyText } from '@/hooks/useCopyText';
 import { useGoBack } from '@/hooks/useGoBack';
 import { getBackupQueue } from '@/store/backup/BackupQueue';
 import { selectIdentity } from '@/store/backup/backupSlice';
-import { selectSettings } from '@/store/settings/settingsSlice';
 
 function RecoveryCodePage({ code }: { code: string }): ReactNode {
   const copyText = useCopyText();
-  const { isBackupEnabled } = useAppSelector(selectSettings);
   const [isRevealed, setIsRevealed] = useState(false);
   return (
     <BackupPage
@@ -46,9 +45,7 @@ function RecoveryCodePage({ code }: { code: string }): ReactNode {
     >
       <RecoveryCodeCard code={code} isRevealed={isRevealed} />
       <Notice kind="warning" message="Anyone with this code can download or delete your backup." />
-      {!isBackupEnabled && (
-        <Notice message="Cloud backup is off, so new videos are not being backed up." />
-      )}
+      <BackupOffNotice />
       <AppText variant="caption" color="onSurfaceMuted">
         {BACKUP_SCOPE_MESSAGE}
       </AppText>

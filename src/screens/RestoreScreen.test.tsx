@@ -107,3 +107,12 @@ it('is unavailable in a build without a server address', async () => {
 
   expect(await screen.findByText('Restore is unavailable')).toBeOnTheScreen();
 });
+
+it('says after a restore that backup is off on this phone', async () => {
+  const { services, code } = await createBackup();
+  const { user } = await submitCode(services, code);
+
+  await user.press(await screen.findByRole('button', { name: 'Restore 1 video' }));
+
+  expect(await screen.findByText(/^Cloud backup is off/)).toBeOnTheScreen();
+});

@@ -11,6 +11,7 @@ import { selectDownloadPauseReason } from '@/store/backup/pauseReasons';
 import { spacing } from '@/theme';
 
 import { PAUSE_MESSAGES } from './backupMessages';
+import { BackupOffNotice } from './BackupOffNotice';
 import { WifiOnlyRow } from './WifiOnlyRow';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -59,6 +60,7 @@ export function RestoreStatus({ downloads }: { downloads: readonly Download[] })
           {pendingCount > 0 && '\nYou can leave this screen. The restore carries on.'}
         </AppText>
       </View>
+      {isComplete && <BackupOffNotice />}
       {pendingCount > 0 && pauseReason === 'cellular' && (
         <ListGroup>
           <WifiOnlyRow />
