@@ -15,11 +15,18 @@ function getBundleHostname(): string {
   return new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`).hostname;
 }
 
+/** Opened with `?server=none`, the preview behaves like a build without a server address. */
+function isServerDisabled(): boolean {
+  return (
+    Platform.OS === 'web' && new URLSearchParams(window.location.search).get('server') === 'none'
+  );
+}
+
 /** Connects to the server that `npm run dev` starts, over HTTP. */
 export function createDevServer(faults: Faults): Server {
   const server = createDeviceServer();
   return {
-    baseUrl: `http://${getBundleHostname()}:${SERVER_PORT}`,
+    baseUrl: isServerDisabled() ? null : `http://${getBundleHostname()}:${SERVER_PORT}`,
     openSocket: server.openSocket,
     async sendRequest(config) {
       if (faults.isActive('offline')) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);

@@ -9,9 +9,10 @@ import {
   openTab,
   pressBack,
   readRecoveryCode,
+  scrollToRow,
   submitRecoveryCode,
 } from '../support/backup';
-import { captureScreen, emulateDevice } from '../support/captureScreen';
+import { captureScreen } from '../support/captureScreen';
 import { loadSampleData, setFault } from '../support/devMenu';
 import { expect, test } from '../support/test';
 
@@ -30,10 +31,18 @@ async function disruptTransfers(page: Page, status: number, code: string) {
   return stall.resolve;
 }
 
-function scrollToRow(page: Page, testId: string) {
-  return page
-    .getByTestId(testId)
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+/** Makes the next listing report each clip as 150 MB. */
+function enlargeListedClips(page: Page) {
+  return page.route(
+    /\/backup\/[\da-f-]{36}\?/,
+    async (route) => {
+      const response = await route.fetch();
+      const json = await response.json();
+      for (const item of json.items) item.sizeBytes = 150_000_000;
+      await route.fulfill({ response, json });
+    },
+    { times: 1 },
+  );
 }
 
 test.beforeEach(async ({ page }) => {
@@ -74,11 +83,11 @@ test('backup and deletion', async ({ page }) => {
   await captureScreen(page, 'deletion-confirmation');
   await page.getByRole('button', { name: 'Delete all', exact: true }).click();
   await expect(page.getByText('Cloud deletion is pending')).toBeVisible();
-  await emulateDevice(page, '360x640');
   await scrollToRow(page, 'delete-all-data');
   await captureScreen(page, 'deletion-pending');
   await setFault(page, 'offline', false);
   await expect(page.getByText('Cloud deletion is confirmed')).toBeVisible();
+  await scrollToRow(page, 'delete-all-data');
   await captureScreen(page, 'deletion-confirmed');
 });
 
@@ -93,6 +102,14 @@ test('restore', async ({ browser, page: sourcePage }) => {
   await captureScreen(page, 'restore-code');
   await submitRecoveryCode(page, '7G2KD-W4M9X-QQ3TB-H8ZC5-N6RVA-1EYPS');
   await captureScreen(page, 'restore-typo');
+
+  await setFault(page, 'lowStorage');
+  await enlargeListedClips(page);
+  await submitRecoveryCode(page, code);
+  await expect(page.getByText('to restore everything')).toBeVisible();
+  await captureScreen(page, 'restore-low-storage');
+  await pressBack(page);
+
   await submitRecoveryCode(page, code);
   await expect(page.getByText('5 videos found')).toBeVisible();
   await captureScreen(page, 'restore-preview');

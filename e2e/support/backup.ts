@@ -2,6 +2,7 @@ import { expect, type Page, type Route } from '@playwright/test';
 
 import type { Credentials } from '@/domain/backup/identity';
 
+import { emulateDevice } from './captureScreen';
 import { completePurchase } from './purchasePremium';
 
 const CLIP_URL_PATTERN = /\/backup\/[\da-f-]{36}\/[\da-f-]{36}$/;
@@ -12,6 +13,12 @@ export function openTab(page: Page, name: 'Videos' | 'Sheets' | 'Settings') {
 
 export function pressBack(page: Page) {
   return page.getByRole('button', { name: 'Back', exact: true }).click();
+}
+
+/** Scrolls on the smallest phone, so that the row is in every screenshot. */
+export async function scrollToRow(page: Page, testId: string) {
+  await emulateDevice(page, '360x640');
+  await page.getByTestId(testId).evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
 /** Turns backup on, which needs a sandbox purchase, and ends on Settings. */
