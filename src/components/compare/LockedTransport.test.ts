@@ -66,13 +66,14 @@ it('removes a drift without a seek, and then restores the rate', async () => {
 });
 
 it('does not treat the frame interval of the slower clip as drift', async () => {
-  const { transport, videoPlayers } = await createLockedPlayers([{ fps: 25 }, { fps: 240 }]);
+  const { transport, videoPlayers } = await createLockedPlayers([{ fps: 15 }, { fps: 240 }]);
   transport.setSpeed(0.25);
   transport.play();
+  const play = jest.spyOn(videoPlayers[1], 'play');
 
   jest.advanceTimersByTime(8000);
 
-  expect(videoPlayers.map(({ timeMs }) => Math.round(timeMs))).toEqual([2020, 2002]);
+  expect(play).not.toHaveBeenCalled();
 });
 
 it.each([
