@@ -9,6 +9,7 @@ import { OffsetReadout } from './OffsetReadout';
 import type { Comparison } from './useComparison';
 import { JogControls } from '../player/JogControls';
 import { PlayButton } from '../player/PlayButton';
+import { FULL_WIDTH_SCRUB_BAR_STYLE } from '../player/ScrubBar';
 import { SpeedButton } from '../player/SpeedButton';
 
 export function PortraitControls({ comparison }: { comparison: Comparison }): ReactNode {
@@ -21,7 +22,13 @@ export function PortraitControls({ comparison }: { comparison: Comparison }): Re
         {transport && <SpeedButton transport={transport} />}
         {transport && <PlayButton transport={transport} />}
       </View>
-      {transport && <LockedScrubBar clips={comparison.clips} transport={transport} />}
+      {transport && (
+        <LockedScrubBar
+          clips={comparison.clips}
+          transport={transport}
+          style={FULL_WIDTH_SCRUB_BAR_STYLE}
+        />
+      )}
       {transport && <JogControls transport={transport} />}
     </View>
   );

@@ -11,7 +11,7 @@ import { ResultsPanel } from './ResultsPanel';
 import { TimeReadout } from './TimeReadout';
 import { JogControls } from '../player/JogControls';
 import { PlayButton } from '../player/PlayButton';
-import { ScrubBar } from '../player/ScrubBar';
+import { FULL_WIDTH_SCRUB_BAR_STYLE, ScrubBar } from '../player/ScrubBar';
 import { SpeedButton } from '../player/SpeedButton';
 
 /** The panel's header and two rows. On a small phone the video shrinks to leave this much. */
@@ -41,7 +41,7 @@ export function PortraitControls({
         <ResultsPanel style={styles.resultsPanel} />
       )}
       <View style={styles.controls}>
-        <ScrubBar transport={player} ticks={ticks} />
+        <ScrubBar transport={player} ticks={ticks} style={FULL_WIDTH_SCRUB_BAR_STYLE} />
         <JogControls transport={player} />
         <View style={styles.markRow}>
           {MARKER_KINDS.map((kind) => (

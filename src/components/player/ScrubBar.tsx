@@ -8,7 +8,7 @@ import { clamp } from '@/domain/clamp';
 import { getNearestFrameIndex } from '@/domain/timing/frameTable';
 import type { FrameTable } from '@/domain/video/types';
 import { useTransportSharedValue } from '@/hooks/useTransportState';
-import { colors, type ColorToken, radii, sizes } from '@/theme';
+import { colors, type ColorToken, radii, sizes, spacing } from '@/theme';
 
 import { FrameSlider } from './FrameSlider';
 import type { Transport } from './Transport';
@@ -19,6 +19,9 @@ const TRACK_INSET = THUMB_SIZE / 2;
 const TRACK_HEIGHT = 4;
 const TICK_HEIGHT = 14;
 const TICK_TOP = (sizes.touchTarget - TICK_HEIGHT) / 2;
+
+/** For a bar between the screen margins. It keeps the thumb out of the system's back gesture. */
+export const FULL_WIDTH_SCRUB_BAR_STYLE = { marginHorizontal: spacing.lg };
 
 /** `timeMs` is in the time base of the transport's frame table. */
 export type ScrubBarTick = { timeMs: number; color: ColorToken };
