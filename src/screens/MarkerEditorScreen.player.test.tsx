@@ -48,6 +48,19 @@ describe('moving through the clip', () => {
     expect(createResultRow).not.toHaveBeenCalled();
   });
 
+  it('does not render an unchanged result row when a finish is added', async () => {
+    const createResultRow = jest.spyOn(resultRows, 'createResultRow');
+    const { user } = await renderMarkerEditor(RACE);
+    await user.press(getButton('Finish 1, Maya'));
+    await user.press(getButton('Next frame'));
+    createResultRow.mockClear();
+
+    await user.press(getButton('Add Finish'));
+    await screen.findByRole('button', { name: 'Finish 2, Add name' });
+
+    expect(createResultRow.mock.calls).toMatchObject([[{ rank: 2 }]]);
+  });
+
   it('repeats steps from a long press until the button is released', async () => {
     await renderMarkerEditor();
 

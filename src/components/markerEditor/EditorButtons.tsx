@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { useEditorContext } from './EditorContext';
+import { useMarkerEditsContext } from './MarkerEditsContext';
 import { useVideoMenu } from './useVideoMenu';
 import { IconButton } from '../ui/IconButton';
 
 /** Undo and the video's menu, in the header or over the video. */
 export function EditorButtons({ variant }: { variant: 'plain' | 'overlay' }): ReactNode {
-  const { edits } = useEditorContext();
+  const { edits } = useMarkerEditsContext();
   const showVideoMenu = useVideoMenu();
   return (
     <>

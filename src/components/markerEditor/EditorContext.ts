@@ -4,7 +4,6 @@ import type { FinishResult, LapResult } from '@/domain/timing/results';
 import type { Marker } from '@/domain/timing/types';
 import type { Video } from '@/domain/video/types';
 
-import type { MarkerEdits } from './useMarkerEdits';
 import type { FramePlayer } from '../player/FramePlayer';
 import type { ScrubBarTick } from '../player/ScrubBar';
 
@@ -17,9 +16,6 @@ export type EditorContextValue = {
   ticks: ScrubBarTick[];
   /** Holds the current frame, so that a step does not change this context. */
   player: FramePlayer;
-  edits: MarkerEdits;
-  /** The marker that the results scroll to: the one added last, or the one in the link. */
-  focusedMarker: Marker | null;
 };
 
 export const EditorContext = createContext<EditorContextValue | null>(null);

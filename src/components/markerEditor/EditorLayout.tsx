@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsLandscape } from '@/hooks/useIsLandscape';
@@ -17,7 +17,11 @@ import { Screen } from '../ui/Screen';
 const COMPACT_VIDEO_ASPECT_RATIO = 16 / 9;
 
 /** The video has the same position in the tree in every layout, so a rotation does not remount it. */
-export function EditorLayout({ isStartRequested }: { isStartRequested: boolean }): ReactNode {
+export const EditorLayout = memo(function EditorLayout({
+  isStartRequested,
+}: {
+  isStartRequested: boolean;
+}): ReactNode {
   const { video, player, ticks } = useEditorContext();
   const isLandscape = useIsLandscape();
   const { width } = useWindowDimensions();
@@ -57,7 +61,7 @@ export function EditorLayout({ isStartRequested }: { isStartRequested: boolean }
       {isLandscape && <LandscapeControls />}
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   screen: { flexDirection: 'row' },

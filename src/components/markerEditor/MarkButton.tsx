@@ -9,6 +9,7 @@ import { spacing } from '@/theme';
 
 import { useEditorContext } from './EditorContext';
 import { MARKER_APPEARANCES } from './markerAppearances';
+import { useMarkerEditsContext } from './MarkerEditsContext';
 import { Button, type ButtonProps } from '../ui/Button';
 
 const DOUBLE_TAP_TIMEOUT_MS = 400;
@@ -26,7 +27,8 @@ type MarkButtonProps = { kind: MarkerKind; hasIcon?: boolean; style?: StyleProp<
 export function MarkButton({ kind, hasIcon = true, style }: MarkButtonProps): ReactNode {
   const dispatch = useAppDispatch();
   const { clock } = useServices();
-  const { player, edits } = useEditorContext();
+  const { player } = useEditorContext();
+  const { edits } = useMarkerEditsContext();
   const lastPressRef = useRef<Press | null>(null);
 
   async function handlePress(): Promise<void> {

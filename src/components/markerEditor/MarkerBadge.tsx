@@ -1,8 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getNearestFrameIndex } from '@/domain/timing/frameTable';
-import type { Marker } from '@/domain/timing/types';
+import { getMarkerTimeMs } from '@/domain/timing/frameTable';
 import { useTransportState } from '@/hooks/useTransportState';
 
 import { useEditorContext } from './EditorContext';
@@ -15,15 +14,14 @@ import { VideoToolButton } from '../player/VideoToolButton';
 export function MarkerBadge(): ReactNode {
   const { markers, finishResults, lapResults, player } = useEditorContext();
   const { openMarkerSheet } = useMarkerNavigation();
-  const markersByFrameIndex = useMemo(
-    () =>
-      new Map<number, Marker>(
-        markers.map((marker) => [getNearestFrameIndex(player.frameTable, marker.timeMs), marker]),
-      ),
-    [markers, player],
+  const markersByTimeMs = useMemo(
+    () => new Map(markers.map((marker) => [marker.timeMs, marker])),
+    [markers],
   );
   const marker = useTransportState(player, (state) =>
-    state.isPlaying ? undefined : markersByFrameIndex.get(state.frameIndex),
+    state.isPlaying
+      ? undefined
+      : markersByTimeMs.get(getMarkerTimeMs(player.frameTable, state.frameIndex)),
   );
   if (!marker) return null;
 

@@ -13,6 +13,7 @@ import { useTimingActivity } from '@/hooks/useTimingActivity';
 import { EditorContext, type EditorContextValue } from './EditorContext';
 import { EditorLayout } from './EditorLayout';
 import { MARKER_APPEARANCES } from './markerAppearances';
+import { MarkerEditsContext } from './MarkerEditsContext';
 import { type MarkerNavigation, MarkerNavigationContext } from './MarkerNavigationContext';
 import { MarkerSheet } from './MarkerSheet';
 import { useMarkerEdits } from './useMarkerEdits';
@@ -36,21 +37,12 @@ export const MarkerEditor = memo(function MarkerEditor({
   initialMarkerId,
   isStartRequested,
 }: MarkerEditorProps): ReactNode {
-  const results = useMemo(
-    () => ({
-      start: findStartMarker(markers),
-      finishResults: calculateFinishResults(markers, video.slowMotionFactor),
-      lapResults: calculateLapResults(markers, video.slowMotionFactor),
-      ticks: markers.map(({ timeMs, kind }) => ({ timeMs, color: MARKER_APPEARANCES[kind].color })),
-    }),
-    [markers, video.slowMotionFactor],
-  );
   const [focusedMarkerId, setFocusedMarkerId] = useState(initialMarkerId);
-  const focusedMarker = markers.find(({ id }) => id === focusedMarkerId) ?? null;
   const [sheetMarker, setSheetMarker] = useState<Marker | null>(null);
 
-  const initialTimeMs = (focusedMarker ?? results.start)?.timeMs ?? 0;
-  const initialFrameIndex = getNearestFrameIndex(frameTable, initialTimeMs);
+  const initialMarker =
+    markers.find(({ id }) => id === initialMarkerId) ?? findStartMarker(markers);
+  const initialFrameIndex = getNearestFrameIndex(frameTable, initialMarker?.timeMs ?? 0);
   const isFocused = useIsFocused();
   const player = useFramePlayer({ path: video.localUri, frameTable, initialFrameIndex }, isFocused);
   const edits = useMarkerEdits(video.id, player, setFocusedMarkerId);
@@ -58,14 +50,18 @@ export const MarkerEditor = memo(function MarkerEditor({
   useTimingActivity();
   useStaleSheetGuard(video.id);
 
-  const contextValue: EditorContextValue = {
-    ...results,
-    video,
-    markers,
-    player,
-    edits,
-    focusedMarker,
-  };
+  const contextValue = useMemo(
+    (): EditorContextValue => ({
+      video,
+      markers,
+      start: findStartMarker(markers),
+      finishResults: calculateFinishResults(markers, video.slowMotionFactor),
+      lapResults: calculateLapResults(markers, video.slowMotionFactor),
+      ticks: markers.map(({ timeMs, kind }) => ({ timeMs, color: MARKER_APPEARANCES[kind].color })),
+      player,
+    }),
+    [markers, player, video],
+  );
   const navigation = useMemo(
     (): MarkerNavigation => ({
       transport: player,
@@ -83,14 +79,16 @@ export const MarkerEditor = memo(function MarkerEditor({
     <EditorContext value={contextValue}>
       <SheetPickerProvider videoId={video.id}>
         <MarkerNavigationContext value={navigation}>
-          <EditorLayout isStartRequested={isStartRequested} />
+          <MarkerEditsContext value={{ edits, focusedMarkerId }}>
+            <EditorLayout isStartRequested={isStartRequested} />
+          </MarkerEditsContext>
         </MarkerNavigationContext>
       </SheetPickerProvider>
       {sheetMarker && (
         <Overlay>
           {/* An Overlay renders its children outside this tree. */}
           <EditorContext value={contextValue}>
-            <MarkerSheet marker={sheetMarker} onClose={() => setSheetMarker(null)} />
+            <MarkerSheet marker={sheetMarker} edits={edits} onClose={() => setSheetMarker(null)} />
           </EditorContext>
         </Overlay>
       )}

@@ -14,17 +14,18 @@ import { spacing } from '@/theme';
 import { useEditorContext } from './EditorContext';
 import { getMarkerTitle } from './getMarkerTitle';
 import { LabelSuggestions } from './LabelSuggestions';
+import type { MarkerEdits } from './useMarkerEdits';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Chip } from '../ui/Chip';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { TextField } from '../ui/TextField';
 
-type MarkerSheetProps = { marker: Marker; onClose(): void };
+type MarkerSheetProps = { marker: Marker; edits: MarkerEdits; onClose(): void };
 
 /** Renames, moves or deletes a marker. Every way of leaving the sheet saves a typed label. */
-export function MarkerSheet({ marker, onClose }: MarkerSheetProps): ReactNode {
-  const { video, markers, start, finishResults, lapResults, player, edits } = useEditorContext();
+export function MarkerSheet({ marker, edits, onClose }: MarkerSheetProps): ReactNode {
+  const { video, markers, start, finishResults, lapResults, player } = useEditorContext();
   const { showConfirmation } = useDialogs();
   const frameIndex = useTransportState(player, (state) => state.frameIndex);
   const savedLabel = marker.label ?? '';

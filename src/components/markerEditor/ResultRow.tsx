@@ -14,8 +14,15 @@ import { Touchable } from '../ui/Touchable';
 
 type ResultRowProps = { result: FinishResult | LapResult; columns: ResultColumn[] };
 
+/** Compares by value, because each edit reloads every marker as a new object. */
 function arePropsEqual(previous: ResultRowProps, next: ResultRowProps): boolean {
-  return previous.columns === next.columns && shallowEqual(previous.result, next.result);
+  const { marker: previousMarker, ...previousValues } = previous.result;
+  const { marker: nextMarker, ...nextValues } = next.result;
+  return (
+    previous.columns === next.columns &&
+    shallowEqual(previousMarker, nextMarker) &&
+    shallowEqual(previousValues, nextValues)
+  );
 }
 
 export const ResultRow = memo(function ResultRow({ result, columns }: ResultRowProps): ReactNode {

@@ -1,11 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { FinishResult, LapResult } from '@/domain/timing/results';
 import { colors, spacing } from '@/theme';
 
-import { useEditorContext } from './EditorContext';
 import { EDIT_BUTTON_INSET } from './MarkerRow';
 import { ResultRow } from './ResultRow';
 import type { ResultColumn } from './resultRows';
@@ -13,18 +12,48 @@ import { StartRow } from './StartRow';
 import { AppText } from '../ui/AppText';
 
 type Result = FinishResult | LapResult;
-type ResultsListProps = { results: Result[]; columns: ResultColumn[]; emptyMessage: string };
+type ResultsListProps = {
+  results: Result[];
+  focusedMarkerId: string | undefined;
+  columns: ResultColumn[];
+  emptyMessage: string;
+};
 
-export function ResultsList({ results, columns, emptyMessage }: ResultsListProps): ReactNode {
-  const { focusedMarker } = useEditorContext();
+const VISIBLE_CONTENT_POSITION = { disabled: true };
+
+function getResultKey({ marker }: Result): string {
+  return marker.id;
+}
+
+/** FlashList lays out every result on each of its renders, so all its props are memoized. */
+export function ResultsList({
+  results,
+  focusedMarkerId,
+  columns,
+  emptyMessage,
+}: ResultsListProps): ReactNode {
   const listRef = useRef<FlashListRef<Result>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
-  const focusedIndex = results.findIndex(({ marker }) => marker.id === focusedMarker?.id);
+  const focusedIndex = results.findIndex(({ marker }) => marker.id === focusedMarkerId);
 
   useEffect(() => {
     if (!isLoaded || focusedIndex < 0) return;
     listRef.current?.scrollToIndex({ index: focusedIndex, viewPosition: 1 });
   }, [focusedIndex, isLoaded]);
+
+  const handleLoad = useCallback(() => setIsLoaded(true), []);
+  const renderItem = useCallback(
+    ({ item }: { item: Result }) => <ResultRow result={item} columns={columns} />,
+    [columns],
+  );
+  const emptyState = useMemo(
+    () => (
+      <AppText variant="label" color="onSurfaceMuted" style={styles.emptyMessage}>
+        {emptyMessage}
+      </AppText>
+    ),
+    [emptyMessage],
+  );
 
   return (
     <>
@@ -47,15 +76,11 @@ export function ResultsList({ results, columns, emptyMessage }: ResultsListProps
         ref={listRef}
         testID="results-list"
         data={results}
-        keyExtractor={({ marker }) => marker.id}
-        renderItem={({ item }) => <ResultRow result={item} columns={columns} />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        onLoad={() => setIsLoaded(true)}
-        ListEmptyComponent={
-          <AppText variant="label" color="onSurfaceMuted" style={styles.emptyMessage}>
-            {emptyMessage}
-          </AppText>
-        }
+        keyExtractor={getResultKey}
+        renderItem={renderItem}
+        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+        onLoad={handleLoad}
+        ListEmptyComponent={emptyState}
         ListFooterComponent={StartRow}
       />
     </>

@@ -6,6 +6,7 @@ import type { Marker } from '@/domain/timing/types';
 import { colors, radii, sizes, spacing } from '@/theme';
 
 import { useEditorContext } from './EditorContext';
+import { useMarkerEditsContext } from './MarkerEditsContext';
 import { MarkingInstructions } from './MarkingInstructions';
 import { FINISH_COLUMNS, LAP_COLUMNS } from './resultRows';
 import { ResultsList } from './ResultsList';
@@ -28,7 +29,9 @@ const TABS = {
 const TAB_KINDS = ['finish', 'lap'] as const;
 
 export function ResultsPanel({ style }: { style: StyleProp<ViewStyle> }): ReactNode {
-  const { video, start, finishResults, lapResults, focusedMarker } = useEditorContext();
+  const { video, markers, start, finishResults, lapResults } = useEditorContext();
+  const { focusedMarkerId } = useMarkerEditsContext();
+  const focusedMarker = markers.find(({ id }) => id === focusedMarkerId) ?? null;
   const [selectedKind, setSelectedKind] = useState<keyof typeof TABS>('finish');
   const [revealedMarker, setRevealedMarker] = useState<Marker | null>(null);
   if (focusedMarker?.id !== revealedMarker?.id || focusedMarker?.kind !== revealedMarker?.kind) {
@@ -65,6 +68,7 @@ export function ResultsPanel({ style }: { style: StyleProp<ViewStyle> }): ReactN
         <ResultsList
           key={selectedKind}
           results={resultsByKind[selectedKind]}
+          focusedMarkerId={focusedMarkerId}
           columns={TABS[selectedKind].columns}
           emptyMessage={TABS[selectedKind].emptyMessage}
         />

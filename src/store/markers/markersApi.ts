@@ -7,7 +7,6 @@ import { assertValidChange, createMarkerAddition } from '@/domain/timing/markers
 import type { Marker, MarkerChange } from '@/domain/timing/types';
 
 import { createQueryFn, databaseApi } from '../databaseApi';
-import { getVideoTags } from '../videos/videosApi';
 
 const RECENT_LABEL_COUNT = 200;
 
@@ -38,12 +37,13 @@ function commitChange(
   });
 }
 
+/** Omits the Video tag: only metadataRevision changes there, which no screen reads. */
 function getInvalidatedTags(
   _result: unknown,
   error: unknown,
   { videoId }: { videoId: string },
-): ('VideoList' | { type: 'Markers' | 'Video'; id: string })[] {
-  return error ? [] : [{ type: 'Markers', id: videoId }, ...getVideoTags(videoId)];
+): ('VideoList' | { type: 'Markers'; id: string })[] {
+  return error ? [] : [{ type: 'Markers', id: videoId }, 'VideoList'];
 }
 
 /** Each mutation resolves to its MarkerChange, which `revertMarkerChange` undoes. */
@@ -54,6 +54,8 @@ export const markersApi = databaseApi.injectEndpoints({
         database.read((session) => listMarkers(session, videoId)),
       ),
       providesTags: (_result, _error, videoId) => [{ type: 'Markers', id: videoId }],
+      // It compares by index, so an insertion would copy every later marker.
+      structuralSharing: false,
     }),
 
     listRecentLabels: build.query<string[], void>({

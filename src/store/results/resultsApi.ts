@@ -37,6 +37,8 @@ export const resultsApi = databaseApi.injectEndpoints({
         { type: 'Markers', id: videoId },
         'SheetList',
       ],
+      // The status holds every marker, and is refetched after each change to one.
+      structuralSharing: false,
     }),
 
     getLastUsedSheetId: build.query<string | null, void>({
