@@ -20,12 +20,12 @@ function renderLap({ item: lap }: { item: Lap }): ReactElement {
   return (
     <View
       accessible
-      testID={`lap-${lap.lapNumber}`}
+      testID={lap.isLastLap ? 'last-lap' : `lap-${lap.lapNumber}`}
       style={[styles.row, lap.lapNumber > 1 && styles.divider]}
     >
       <View style={styles.labels}>
         <AppText variant="label" color="onSurfaceMuted" style={styles.lapNumber}>
-          Lap {lap.lapNumber}
+          {lap.isLastLap ? 'Last lap' : `Lap ${lap.lapNumber}`}
         </AppText>
         <AppText variant="caption" color={extreme?.color}>
           {extreme?.label}
@@ -45,7 +45,8 @@ function renderLap({ item: lap }: { item: Lap }): ReactElement {
 export function LapList({ header }: { header: ReactElement }): ReactNode {
   const lapsMs = useAppSelector((state) => state.stopwatch.run?.lapsMs);
   const isRunning = useAppSelector(selectIsStopwatchRunning);
-  const laps = useMemo(() => listLaps(lapsMs ?? []).reverse(), [lapsMs]);
+  const totalMs = useAppSelector((state) => (isRunning ? undefined : state.stopwatch.run?.totalMs));
+  const laps = useMemo(() => listLaps(lapsMs ?? [], totalMs).reverse(), [lapsMs, totalMs]);
   const listRef = useRef<FlashListRef<Lap>>(null);
 
   // A new lap and the confirmation after Stop both appear at the top.

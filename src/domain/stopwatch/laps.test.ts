@@ -6,6 +6,20 @@ describe('listLaps', () => {
     expect(laps.map((lap) => lap.elapsedMs)).toEqual([68_410, 139_720, 212_770]);
   });
 
+  it('appends the time after the last marked lap, without an extreme', () => {
+    expect(listLaps([30, 20], 55).at(-1)).toEqual({
+      lapNumber: 3,
+      durationMs: 5,
+      elapsedMs: 55,
+      extreme: null,
+      isLastLap: true,
+    });
+  });
+
+  it('lists no last lap for a run without laps', () => {
+    expect(listLaps([], 55)).toEqual([]);
+  });
+
   it.each([
     { lapsMs: [20, 10, 30], expected: [null, 'fastest', 'slowest'] },
     { lapsMs: [10, 10, 30], expected: ['fastest', 'fastest', 'slowest'] },

@@ -3,6 +3,8 @@ export type Lap = {
   durationMs: number;
   elapsedMs: number;
   extreme: 'fastest' | 'slowest' | null;
+  /** True for the time from the last marked lap to the stop. */
+  isLastLap: boolean;
 };
 
 const FIRST_LAP_RING_PERIOD_MS = 60_000;
@@ -11,8 +13,11 @@ export function sumDurations(durationsMs: readonly number[]): number {
   return durationsMs.reduce((sumMs, durationMs) => sumMs + durationMs, 0);
 }
 
-/** Lists laps in order. Tied laps share an extreme, and there is none if all laps are equal. */
-export function listLaps(lapsMs: readonly number[]): Lap[] {
+/**
+ * Lists laps in order, with the last lap if `totalMs` leaves one. Tied laps share an extreme, and
+ * there is none if all laps are equal. The last lap has none, because it can be a partial lap.
+ */
+export function listLaps(lapsMs: readonly number[], totalMs = 0): Lap[] {
   const minMs = Math.min(...lapsMs);
   const maxMs = Math.max(...lapsMs);
 
@@ -23,10 +28,26 @@ export function listLaps(lapsMs: readonly number[]): Lap[] {
   }
 
   let elapsedMs = 0;
-  return lapsMs.map((durationMs, index) => {
+  const laps = lapsMs.map((durationMs, index): Lap => {
     elapsedMs += durationMs;
-    return { lapNumber: index + 1, durationMs, elapsedMs, extreme: findExtreme(durationMs) };
+    return {
+      lapNumber: index + 1,
+      durationMs,
+      elapsedMs,
+      extreme: findExtreme(durationMs),
+      isLastLap: false,
+    };
   });
+  if (laps.length > 0 && totalMs > elapsedMs) {
+    laps.push({
+      lapNumber: laps.length + 1,
+      durationMs: totalMs - elapsedMs,
+      elapsedMs: totalMs,
+      extreme: null,
+      isLastLap: true,
+    });
+  }
+  return laps;
 }
 
 /**
