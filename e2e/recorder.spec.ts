@@ -1,5 +1,5 @@
 import { setFault } from './support/devMenu';
-import { seekToFrame } from './support/markerEditor';
+import { addMarker, seekToFrame } from './support/markerEditor';
 import { expect, test } from './support/test';
 
 /** The frame at 1.000 s in the 50 fps clip that the preview's camera yields. */
@@ -35,6 +35,23 @@ test('saves the recording when the disk fills', async ({ page }) => {
   await page.getByRole('button', { name: 'Start recording' }).click();
 
   await expect(page.getByTestId('elapsed-time')).toBeVisible();
+});
+
+test('keeps the local date of a recording after a change of time zone', async ({ page }) => {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setTimezoneOverride', { timezoneId: 'America/Los_Angeles' });
+  await page.clock.setSystemTime(new Date('2027-01-09T23:30:00-08:00'));
+  await page.goto('/record');
+  await page.getByRole('button', { name: 'Start recording' }).click();
+  await expect(page.getByTestId('recording-duration')).toHaveText(/0:(?!00)/);
+  await page.getByRole('button', { name: 'Stop recording' }).click();
+  await addMarker(page, 'start', START_FRAME_INDEX);
+
+  await session.send('Emulation.setTimezoneOverride', { timezoneId: 'Asia/Tokyo' });
+  await addMarker(page, 'finish', 667);
+  await page.getByTestId('save-to-sheet').click();
+
+  await expect(page.getByTestId('sheet-picker')).toContainText('2027-01-09');
 });
 
 test('zooms the camera with a pinch', async ({ page }) => {

@@ -22,6 +22,13 @@ export async function readResultSource(session: Session, video: Video): Promise<
   };
 }
 
+/** Stores the clip's local date in the current time zone, which its rows will have in any other. */
+export async function insertResultDate(session: Session, video: Video): Promise<void> {
+  await session
+    .insert(videoResultDetails)
+    .values({ videoId: video.id, date: formatIsoDate(video.createdAt) });
+}
+
 export async function upsertResultDetails(
   session: Session,
   videoId: string,

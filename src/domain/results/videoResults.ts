@@ -8,7 +8,7 @@ export const NO_LAP_OWNER = 'none';
 
 /** What a video's rows hold besides its markers. */
 export type VideoResultDetails = {
-  /** The clip's local date at its first save, so that a new time zone makes no row stale. */
+  /** The clip's local date, fixed when it is recorded or else at its first save to a sheet. */
   date: string;
   event: string | null;
   /** The finish marker that unlabelled laps lead to, NO_LAP_OWNER, or null if not chosen. */

@@ -1,3 +1,5 @@
+import type { Session } from '@/database/Database';
+import { insertResultDate } from '@/database/results/videoResultRepository';
 import { InvalidClipError, type InvalidClipReason } from '@/domain/video/InvalidClipError';
 import type { Video } from '@/domain/video/types';
 
@@ -12,9 +14,14 @@ export function saveRecordedClip(
   { videoId, path, createdAt }: RecordedClip,
   options?: Pick<SaveClipOptions, 'title' | 'soloSessionId' | 'writeRelatedRows'>,
 ): AppThunk<Promise<Video>> {
+  async function writeRelatedRows(session: Session, video: Video): Promise<void> {
+    await insertResultDate(session, video);
+    await options?.writeRelatedRows?.(session, video);
+  }
+
   return async (dispatch, _getState, { services }) => {
     try {
-      return await dispatch(saveClip({ videoId, path, createdAt, ...options }));
+      return await dispatch(saveClip({ videoId, path, createdAt, ...options, writeRelatedRows }));
     } catch (error) {
       if (error instanceof InvalidClipError && REASONS_WITHOUT_FOOTAGE.includes(error.reason)) {
         await services.files.deleteFile(path);
