@@ -7,11 +7,16 @@ import { UnsavedRunsCard } from './UnsavedRunsCard';
 
 /** Shows whether the stopped run, and any earlier one, has reached a sheet. */
 export function RunSaveStatus(): ReactNode {
-  const { run, checkpoint, savedLocation, unsavedRuns, saveErrorMessage } = useAppSelector(
-    (state) => state.stopwatch,
-  );
+  const { run, checkpoint, savedLocation, unsavedRuns, saveErrorMessage, hasEditConflict } =
+    useAppSelector((state) => state.stopwatch);
   if (saveErrorMessage !== null && unsavedRuns.length > 0) {
-    return <UnsavedRunsCard runs={unsavedRuns} errorMessage={saveErrorMessage} />;
+    return (
+      <UnsavedRunsCard
+        runs={unsavedRuns}
+        errorMessage={saveErrorMessage}
+        hasEditConflict={hasEditConflict}
+      />
+    );
   }
   return run && !checkpoint && savedLocation && <SavedRunCard run={run} location={savedLocation} />;
 }

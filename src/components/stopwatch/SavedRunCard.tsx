@@ -26,8 +26,9 @@ export function SavedRunCard({ run, location }: { run: Run; location: ResultLoca
   const title = `Saved to ${sheet.name}`;
   const details = [
     formatShortDate(run.date, run.startedAt),
-    normalizeName(run.label) || 'No name',
     normalizeName(run.event),
+    // The label is last, because right-to-left text would reorder the digits that follow it.
+    normalizeName(run.label) || 'No name',
   ];
   return (
     <Card testID="saved-run" aria-live="polite" style={styles.card}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatTime } from '@/domain/format/formatTime';
+import type { ConflictResolution } from '@/domain/results/types';
 import type { Run } from '@/domain/stopwatch/stopwatchState';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
@@ -14,12 +15,22 @@ import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 
-type UnsavedRunsCardProps = { runs: readonly Run[]; errorMessage: string };
+type UnsavedRunsCardProps = {
+  runs: readonly Run[];
+  errorMessage: string;
+  hasEditConflict: boolean;
+};
 
-export function UnsavedRunsCard({ runs, errorMessage }: UnsavedRunsCardProps): ReactNode {
+export function UnsavedRunsCard({
+  runs,
+  errorMessage,
+  hasEditConflict,
+}: UnsavedRunsCardProps): ReactNode {
   const dispatch = useAppDispatch();
   const { showTargetMenu } = useTargetSheet();
-  const [retrySave, isRetrying] = useExclusiveAction(() => dispatch(saveUnsavedRuns()));
+  const [retrySave, isRetrying] = useExclusiveAction((resolution?: ConflictResolution) =>
+    dispatch(saveUnsavedRuns(resolution)),
+  );
   const subject = runs.length === 1 ? formatTime(runs[0].totalMs) : `${runs.length} runs`;
 
   return (
@@ -35,10 +46,17 @@ export function UnsavedRunsCard({ runs, errorMessage }: UnsavedRunsCardProps): R
           {errorMessage}
         </AppText>
       </View>
-      <View style={styles.row}>
-        <Chip label="Try again" disabled={isRetrying} onPress={() => retrySave()} />
-        <Chip label="Use another sheet" style={styles.shrink} onPress={showTargetMenu} />
-      </View>
+      {hasEditConflict ? (
+        <View style={styles.row}>
+          <Chip label="Keep my edits" disabled={isRetrying} onPress={() => retrySave('keep')} />
+          <Chip label="Overwrite" disabled={isRetrying} onPress={() => retrySave('overwrite')} />
+        </View>
+      ) : (
+        <View style={styles.row}>
+          <Chip label="Try again" disabled={isRetrying} onPress={() => retrySave()} />
+          <Chip label="Use another sheet" style={styles.shrink} onPress={showTargetMenu} />
+        </View>
+      )}
     </Card>
   );
 }

@@ -1,12 +1,15 @@
 import { eq } from 'drizzle-orm';
 
 import { normalizeName } from '@/domain/names';
+import { listConflicts } from '@/domain/results/diffRows';
+import { EditConflictError } from '@/domain/results/EditConflictError';
 import { removeSkips } from '@/domain/results/mapping';
-import type { Result, ResultLocation } from '@/domain/results/types';
+import type { ConflictResolution, Result, ResultLocation } from '@/domain/results/types';
 import { MANUAL_LOG_NAME, type Run } from '@/domain/stopwatch/stopwatchState';
 
 import type { Session } from '../Database';
 import { getPickerDefaults } from './pickerDefaultsRepository';
+import { planResultRows, type ResultRowsRequest } from './planResultRows';
 import { writeResultRows } from './writeResultRows';
 import { stopwatchRuns } from '../schema/results';
 import { createSheet, findManualLog, findSheet } from '../sheets/sheetRepository';
@@ -15,6 +18,7 @@ type RunSaveContext = {
   nowMs: number;
   /** The ID for the manual log, in case it has to be created. */
   newSheetId: string;
+  resolution?: ConflictResolution;
 };
 
 /** Returns `sheetId` if that sheet exists, else the ID of the manual log, created if needed. */
@@ -29,7 +33,21 @@ async function resolveSheetId(
   return (await createSheet(session, { ...manualLog, nowMs, columns: [] })).id;
 }
 
-/** Writes the row of `run`, or updates it. If `run.sheetId` has changed, the row moves there. */
+async function createRequest(
+  session: Session,
+  sheetId: string,
+  runId: string,
+  results: Result[],
+): Promise<ResultRowsRequest> {
+  // The columns chosen for videos apply, but no part of a run is ever skipped.
+  const mapping = removeSkips((await getPickerDefaults(session, sheetId)).mapping);
+  return { sheetId, sourceId: runId, results, mapping, mode: 'save' };
+}
+
+/**
+ * Writes the row of `run`, or updates it. If `run.sheetId` has changed, the row moves there.
+ * Throws an EditConflictError if the update needs `context.resolution` and that is absent.
+ */
 export async function saveStopwatchRun(
   session: Session,
   run: Run,
@@ -40,21 +58,20 @@ export async function saveStopwatchRun(
   const event = normalizeName(run.event) || null;
   const result: Result = { id, source: 'Manual', label, event, date, timeMs: totalMs, lapsMs };
 
-  async function writeRows(sheetId: string, results: Result[]): Promise<ResultLocation | null> {
-    // The columns chosen for videos apply, but no part of a run is ever skipped.
-    const mapping = removeSkips((await getPickerDefaults(session, sheetId)).mapping);
-    const { summary } = await writeResultRows(
-      session,
-      { sheetId, sourceId: id, results, mapping, mode: 'save' },
-      { resolution: results.length > 0 ? 'overwrite' : 'keep', nowMs: context.nowMs },
-    );
-    return summary.location;
+  const { nowMs, resolution } = context;
+  const sheetId = await resolveSheetId(session, run.sheetId, context);
+  const request = await createRequest(session, sheetId, id, [result]);
+
+  const [previous] = await session.select().from(stopwatchRuns).where(eq(stopwatchRuns.id, id));
+  if (previous && previous.sheetId !== sheetId) {
+    const removal = await createRequest(session, previous.sheetId, id, []);
+    await writeResultRows(session, removal, { resolution: 'keep', nowMs });
+  } else if (previous && !resolution) {
+    const conflicts = listConflicts((await planResultRows(session, request)).diff);
+    if (conflicts.length > 0) throw new EditConflictError(conflicts);
   }
 
-  const sheetId = await resolveSheetId(session, run.sheetId, context);
-  const [previous] = await session.select().from(stopwatchRuns).where(eq(stopwatchRuns.id, id));
-  if (previous && previous.sheetId !== sheetId) await writeRows(previous.sheetId, []);
-  const location = await writeRows(sheetId, [result]);
+  const { location } = (await writeResultRows(session, request, { resolution, nowMs })).summary;
   if (!location) throw new Error(`run ${id} has no row in sheet ${sheetId}`);
 
   const fields = { startedAt, totalMs, lapsMs, label, sheetId, row: location.row };

@@ -12,7 +12,7 @@ function shortenText(text: string): string {
 }
 
 function describeConflict(conflict: EditConflict): string {
-  const name = shortenText(conflict.label ?? 'Unnamed finish');
+  const name = shortenText(conflict.label ?? 'No name');
   if (conflict.kind === 'row') return `${name}: the row you edited would be deleted.`;
   const [current, next] = [conflict.currentValue, conflict.newValue].map((value) =>
     value === '' ? 'blank' : `“${shortenText(value)}”`,

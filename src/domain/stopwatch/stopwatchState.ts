@@ -36,6 +36,8 @@ const stopwatchStateSchema = z.object({
   unsavedRuns: z.array(runSchema),
   /** The on-screen cause of the latest failure to write `unsavedRuns`. */
   saveErrorMessage: z.nullable(z.string()),
+  /** True if that cause is a cell that was edited by hand and would be overwritten. */
+  hasEditConflict: z.catch(z.boolean(), false),
   nextRunNames: runNamesSchema,
   /** The `sheetId` of the next run. */
   targetSheetId: z.nullable(z.string()),
@@ -48,6 +50,7 @@ export const INITIAL_STOPWATCH_STATE: StopwatchState = {
   savedLocation: null,
   unsavedRuns: [],
   saveErrorMessage: null,
+  hasEditConflict: false,
   nextRunNames: { label: '', event: '' },
   targetSheetId: null,
 };

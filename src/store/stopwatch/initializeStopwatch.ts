@@ -5,6 +5,7 @@ import { INITIAL_STOPWATCH_STATE, parseStopwatchState } from '@/domain/stopwatch
 import { addAppListener } from '../addAppListener';
 import { showErrorToast } from '../toastSlice';
 import type { AppThunk } from '../types';
+import { prefillEvent } from './prefillEvent';
 import { readClocks } from './readClocks';
 import { saveUnsavedRuns } from './saveUnsavedRuns';
 import {
@@ -59,6 +60,12 @@ export function initializeStopwatch(): AppThunk {
       addAppListener({
         matcher: isAnyOf(stopRun, editStoppedRun, setTargetSheet),
         effect: () => dispatch(saveUnsavedRuns()),
+      }),
+    );
+    dispatch(
+      addAppListener({
+        actionCreator: setTargetSheet,
+        effect: ({ payload: sheetId }) => dispatch(prefillEvent(sheetId)),
       }),
     );
     void dispatch(saveUnsavedRuns());

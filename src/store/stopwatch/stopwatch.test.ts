@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { replacePickerDefaults } from '@/database/results/pickerDefaultsRepository';
 import { stopwatchRuns } from '@/database/schema/results';
 import { getElapsedMs } from '@/domain/stopwatch/elapsedTime';
 import { sumDurations } from '@/domain/stopwatch/laps';
@@ -256,7 +257,58 @@ describe('Resume', () => {
   });
 });
 
+describe('Stop after Resume with a time that was edited by hand', () => {
+  beforeEach(async () => {
+    await recordRun(1000);
+    const edit = { kind: 'setCellValue', row: 1, col: 3, value: 'DQ', type: 'time' } as const;
+    await editTestSheet(app, getStopwatch().savedLocation!.sheetId, edit);
+    pressResumeAfter(0);
+    await pressStopAfter(1000);
+  });
+
+  it('reports the conflict and leaves the cell unchanged', async () => {
+    expect(getStopwatch()).toMatchObject({
+      hasEditConflict: true,
+      saveErrorMessage: 'No name, Time: “DQ” would become “0:02.000”.',
+    });
+    expect(await readManualLog()).toMatchObject([{ Time: 'DQ' }]);
+  });
+
+  it('leaves the cell unchanged after a relaunch', async () => {
+    await relaunchApp();
+
+    expect(await readManualLog()).toMatchObject([{ Time: 'DQ' }]);
+  });
+
+  it.each([
+    ['keep', 'DQ'],
+    ['overwrite', '0:02.000'],
+  ] as const)('resolves with %s to %s, and saves a later run', async (resolution, expected) => {
+    await recordRun(5000);
+
+    await app.store.dispatch(saveUnsavedRuns(resolution));
+
+    expect(await readManualLog()).toMatchObject([{ Time: expected }, { Time: '0:05.000' }]);
+  });
+});
+
 describe('target sheet', () => {
+  it.each([
+    ['', '100 m'],
+    ['200 m', '200 m'],
+  ])('changes event %j to %j for a target with 100 m video results', async (event, expected) => {
+    const sheet = await addTestSheet(app);
+    await app.database.write((session) =>
+      replacePickerDefaults(session, sheet.id, { mapping: {}, event: '100 m' }),
+    );
+    app.store.dispatch(changeRunNames({ event }));
+
+    app.store.dispatch(setTargetSheet(sheet.id));
+    await flushWrites();
+
+    expect(getStopwatch().nextRunNames.event).toBe(expected);
+  });
+
   it('falls back to the manual log if the target was deleted', async () => {
     const sheet = await addTestSheet(app);
     app.store.dispatch(setTargetSheet(sheet.id));

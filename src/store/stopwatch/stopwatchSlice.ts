@@ -108,12 +108,17 @@ export const stopwatchSlice = createSlice({
       const { run, location } = action.payload;
       state.unsavedRuns = original(state).unsavedRuns.filter((queuedRun) => queuedRun !== run);
       state.saveErrorMessage = null;
+      state.hasEditConflict = false;
       if (state.run?.id !== run.id) return;
       state.run.sheetId = location.sheetId;
       state.savedLocation = location;
     },
-    markSaveFailed(state, { payload: message }: PayloadAction<string>) {
-      state.saveErrorMessage = message;
+    markSaveFailed(
+      state,
+      { payload }: PayloadAction<{ message: string; isEditConflict: boolean }>,
+    ) {
+      state.saveErrorMessage = payload.message;
+      state.hasEditConflict = payload.isEditConflict;
     },
   },
   selectors: {
