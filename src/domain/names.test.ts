@@ -19,6 +19,7 @@ it('parses a blank optional name as null', () => {
 it.each([
   ['Maya Lin', ' maya  LIN'],
   ['100 m', '100M'],
+  ['\u202BMaya\u202C\u200F', 'Maya'],
   ['Zo\u00e9', 'Zoe\u0301'],
 ])('returns equal keys for %j and %j', (first, second) => {
   expect(getNameKey(first)).toBe(getNameKey(second));

@@ -8,9 +8,12 @@ export function normalizeName(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
+/** White space, and the invisible direction marks that text pasted from other apps can contain. */
+const SPACING_PATTERN = /[\s\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069]+/g;
+
 /** Returns a key that is equal for names that differ only in case or spacing ("100m", "100 M"). */
 export function getNameKey(name: string): string {
-  return name.normalize('NFC').replace(/\s+/g, '').toLowerCase();
+  return name.normalize('NFC').replace(SPACING_PATTERN, '').toLowerCase();
 }
 
 /** Returns the on-screen error for an optional name, or null if `text` is valid. */

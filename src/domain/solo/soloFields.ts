@@ -1,4 +1,6 @@
 import { clamp } from '../clamp';
+import { normalizeInput } from '../sheets/values/normalizeInput';
+import { readTimeMs } from '../sheets/values/parseTime';
 
 export const SOLO_FIELD_RANGES = {
   clipCount: { min: 1, max: 50 },
@@ -9,12 +11,16 @@ export const SOLO_FIELD_RANGES = {
 
 export type SoloFieldName = keyof typeof SOLO_FIELD_RANGES;
 
-/** Returns null unless `text` is an integer in the field's range. */
+function readCount(text: string): number {
+  const digits = normalizeInput(text);
+  return /^\d+$/.test(digits) ? Number(digits) : NaN;
+}
+
+/** Returns null unless `text` is a count, or a time in whole seconds, in the field's range. */
 export function parseSoloField(name: SoloFieldName, text: string): number | null {
-  if (!/^\d+$/.test(text.trim())) return null;
-  const value = Number(text);
+  const value = name === 'clipCount' ? readCount(text) : (readTimeMs(text) ?? NaN) / 1000;
   const { min, max } = SOLO_FIELD_RANGES[name];
-  return value >= min && value <= max ? value : null;
+  return Number.isInteger(value) && value >= min && value <= max ? value : null;
 }
 
 function getStepSize(name: SoloFieldName, value: number): number {

@@ -21,6 +21,8 @@ const TIME_PATTERNS = [
   /^()(\d+):(\d+)(?:[.,](\d*))?['"]?$/,
   // 1.02,3 as in Nordic result lists
   /^()(\d+)\.(\d\d),(\d+)$/,
+  // 1.02.3 and 1.02.345. With two last digits, the first number could be hours.
+  /^()(\d+)\.(\d\d)\.(\d|\d{3})$/,
   // 1'02"30
   /^(?:(\d+)h)?(?:(\d+)')?(\d+)"(\d+)$/,
   // 12.34, 12.34" and 1h2'3.4"
