@@ -49,12 +49,8 @@ export function ComparePicker({ videos, initialVideoIds }: ComparePickerProps): 
     if (!video.hasStart) requestStart(video);
   }
 
+  /** The comparison asks for each start that is still missing, and opens once both are set. */
   function openComparison(): void {
-    const videoWithoutStart = selectedVideos.find((video) => !video.hasStart);
-    if (videoWithoutStart) {
-      requestStart(videoWithoutStart);
-      return;
-    }
     const [firstVideoId, secondVideoId] = selectedVideos.map(({ id }) => id);
     router.navigate({ pathname: '/compare/play', params: { firstVideoId, secondVideoId } });
   }

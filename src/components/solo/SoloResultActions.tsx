@@ -8,9 +8,10 @@ import { sizes, spacing } from '@/theme';
 
 import { Button } from '../ui/Button';
 
-function openCompare([firstClip, secondClip]: VideoSummary[]): void {
+/** A session of two clips leaves nothing to choose, so it skips the picker. */
+function openCompare([firstClip, secondClip]: VideoSummary[], clipCount: number): void {
   router.navigate({
-    pathname: '/compare',
+    pathname: clipCount === 2 ? '/compare/play' : '/compare',
     params: { firstVideoId: firstClip.id, secondVideoId: secondClip.id },
   });
 }
@@ -32,7 +33,7 @@ export function SoloResultActions({ clips }: { clips: VideoSummary[] }): ReactNo
           icon="git-compare-outline"
           testID="compare-clips"
           style={styles.button}
-          onPress={() => openCompare(clipsToCompare)}
+          onPress={() => openCompare(clipsToCompare, clips.length)}
         />
       )}
     </View>
