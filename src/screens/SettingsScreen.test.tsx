@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { CLIP_DIRECTORY, THUMBNAIL_DIRECTORY } from '@/domain/video/clipPaths';
 import { YEARLY_PRODUCT_ID } from '@dev/fakes/FakeBilling';
+import { activatePremium } from '@dev/testing/activatePremium';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { renderApp } from '@dev/testing/renderApp';
 import { startTestApp } from '@dev/testing/startTestApp';
@@ -21,6 +22,15 @@ it('restores a subscription from the store account', async () => {
   await user.press(await screen.findByRole('button', { name: 'Restore purchase' }));
 
   expect(await screen.findByText('Active until 9 Jan 2028')).toBeOnTheScreen();
+});
+
+it('offers Restore to a subscriber', async () => {
+  const app = await startTestApp();
+  await activatePremium(app);
+
+  await renderApp('/settings', app.services);
+
+  expect(await screen.findByRole('button', { name: 'Restore purchase' })).toBeOnTheScreen();
 });
 
 it('changes the default frame rate', async () => {

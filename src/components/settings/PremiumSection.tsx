@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { describeEntitlement } from '@/domain/entitlement/describeEntitlement';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { selectEntitlement, selectPremiumStatus } from '@/store/entitlement/entitlementSlice';
+import { selectEntitlement } from '@/store/entitlement/entitlementSlice';
 import { restorePurchase } from '@/store/entitlement/purchaseThunks';
 import { showToast } from '@/store/toastSlice';
 import { colors, spacing } from '@/theme';
@@ -21,7 +21,6 @@ import { Touchable } from '../ui/Touchable';
 export function PremiumSection(): ReactNode {
   const dispatch = useAppDispatch();
   const description = describeEntitlement(useAppSelector(selectEntitlement));
-  const isActive = useAppSelector(selectPremiumStatus) === 'active';
   const [requestRestore, isRestoring] = useExclusiveAction(async () => {
     const outcome = await dispatch(restorePurchase());
     dispatch(showToast(BILLING_MESSAGES[outcome]));
@@ -44,16 +43,14 @@ export function PremiumSection(): ReactNode {
         </View>
         <Icon name="chevron-forward" size={16} color="onSurfaceMuted" />
       </Touchable>
-      {!isActive && (
-        <ListRow
-          icon="refresh-outline"
-          title="Restore purchase"
-          aria-busy={isRestoring}
-          trailing={isRestoring ? <ActivityIndicator color={colors.accent} /> : null}
-          testID="settings-restore-purchase"
-          onPress={() => requestRestore()}
-        />
-      )}
+      <ListRow
+        icon="refresh-outline"
+        title="Restore purchase"
+        aria-busy={isRestoring}
+        trailing={isRestoring ? <ActivityIndicator color={colors.accent} /> : null}
+        testID="settings-restore-purchase"
+        onPress={() => requestRestore()}
+      />
     </Card>
   );
 }
