@@ -25,9 +25,9 @@ export function useColumnTargetMenu(): (menu: ColumnTargetMenu) => void {
       menu.columns.filter(({ title }) => getNameKey(title).includes(getNameKey(query)));
     showPrompt({
       title: 'Find a column',
-      label: 'Column title',
+      label: 'Column name',
       submitLabel: 'Find',
-      validateText: (query) => (findColumns(query).length > 0 ? null : 'No column has that title.'),
+      validateText: (query) => (findColumns(query).length > 0 ? null : 'No column has that name.'),
       onSubmit: (query) => showTargetMenu({ ...menu, columns: findColumns(query) }),
     });
   }

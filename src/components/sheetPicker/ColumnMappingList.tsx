@@ -25,7 +25,6 @@ type ColumnMappingListProps = {
 };
 
 function getFieldLabel(field: ResultField): string {
-  if (field === 'athlete') return 'Name';
   return field === 'lap1' ? 'Laps' : createFieldColumn(field).title;
 }
 

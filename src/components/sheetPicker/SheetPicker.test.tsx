@@ -126,7 +126,7 @@ describe('saving', () => {
 
     await pressButton('Time column: New column');
     await pressMenuItem('Find a column');
-    await fireEvent.changeText(await screen.findByLabelText('Column title'), '52');
+    await fireEvent.changeText(await screen.findByLabelText('Column name'), '52');
     await pressDialogButton('Find');
     await pressMenuItem('Week 52');
     await pressButton('Add 2 rows');
