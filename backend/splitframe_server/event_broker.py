@@ -54,7 +54,7 @@ class EventBroker:
         self._listener_lock = asyncio.Lock()
 
     @asynccontextmanager
-    async def subscribe(self, install_id: UUID) -> AsyncIterator[asyncio.Queue[Message]]:
+    async def subscribe_to_install(self, install_id: UUID) -> AsyncIterator[asyncio.Queue[Message]]:
         """Yield a queue of the install's messages. A `CloseCode` in it ends the subscription."""
         await self._ensure_listener()
         queue: asyncio.Queue[Message] = asyncio.Queue()

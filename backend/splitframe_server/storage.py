@@ -25,7 +25,7 @@ class BackupDirectory:
         self.path = path
         self.clip_path = path / "clip"
 
-    def delete(self) -> None:
+    def delete_tree(self) -> None:
         _delete_tree(self.path)
 
     def get_last_write_time(self) -> float:
@@ -59,9 +59,9 @@ class PartialFile:
         self.directory = directory
         self._path = directory.path / f"{registration_id}-{clip_size}.partial"
 
-    def create(self) -> None:
+    def create_file(self) -> None:
         """Replace the directory's content with an empty partial file."""
-        self.directory.delete()
+        self.directory.delete_tree()
         self.directory.path.mkdir(parents=True)
         self._path.touch()
 

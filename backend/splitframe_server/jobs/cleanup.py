@@ -43,7 +43,7 @@ async def delete_expired_uploads(context: AppContext) -> None:
             last_write_time = await asyncio.to_thread(directory.get_last_write_time)
             if backup is None or last_write_time >= cutoff.timestamp():
                 continue
-            await asyncio.to_thread(directory.delete)
+            await asyncio.to_thread(directory.delete_tree)
             await session.delete(backup)
             event = await get_usage_event(session, context.settings, install_id)
             await publish_message(session, install_id, event)
@@ -84,5 +84,5 @@ async def _delete_orphan(context: AppContext, install_id: UUID, video_id: UUID) 
             await asyncio.to_thread(context.storage.delete_install_directory, install_id)
         else:
             directory = context.storage.get_backup_directory(install_id, video_id)
-            await asyncio.to_thread(directory.delete)
+            await asyncio.to_thread(directory.delete_tree)
         logger.info("Deleted the orphaned directory %s/%s", install_id, video_id)

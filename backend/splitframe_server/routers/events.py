@@ -57,7 +57,7 @@ async def _run_subscription(
     websocket: WebSocket, context: AppContext, claims: TokenClaims
 ) -> CloseCode:
     # Subscribing before the usage is read leaves no interval in which a change is missed.
-    async with context.event_broker.subscribe(claims.install_id) as queue:
+    async with context.event_broker.subscribe_to_install(claims.install_id) as queue:
         async with context.session_factory() as session:
             await require_install(session, claims)
             message: Message = await get_usage_event(session, context.settings, claims.install_id)

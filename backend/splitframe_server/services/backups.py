@@ -112,7 +112,7 @@ async def delete_backup(context: AppContext, claims: TokenClaims, video_id: UUID
     async with context.session_factory.begin() as session:
         await lock_install(session, claims.install_id)
         backup = await find_backup(session, claims, video_id)
-        await asyncio.to_thread(directory.delete)
+        await asyncio.to_thread(directory.delete_tree)
         if backup is None:
             return
         await session.delete(backup)

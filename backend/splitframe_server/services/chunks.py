@@ -25,7 +25,7 @@ class ChunkRange:
     clip_size: int
 
     @property
-    def length(self) -> int:
+    def size_bytes(self) -> int:
         return self.end - self.start
 
     @property
@@ -102,15 +102,15 @@ async def _iterate_batches(chunk: Chunk) -> AsyncIterator[list[bytes]]:
     received_bytes = yielded_bytes = 0
     async for block in chunk.body:
         received_bytes += len(block)
-        if received_bytes > chunk.range.length:
+        if received_bytes > chunk.range.size_bytes:
             break
         batch.append(block)
         if received_bytes - yielded_bytes >= BATCH_BYTES:
             yield batch
             batch, yielded_bytes = [], received_bytes
-    if received_bytes != chunk.range.length:
+    if received_bytes != chunk.range.size_bytes:
         raise ApiError(
             ErrorCode.LENGTH_MISMATCH,
-            f"The body is not the {chunk.range.length} bytes that Content-Range declares",
+            f"The body is not the {chunk.range.size_bytes} bytes that Content-Range declares",
         )
     yield batch

@@ -87,7 +87,7 @@ class ChunkUpload:
         self._partial_file = _get_partial_file(context, claims, video_id, chunk.range.clip_size)
 
     async def store_chunk(self) -> UploadProgress:
-        if self._range.length <= MAX_BUFFERED_CHUNK_BYTES:
+        if self._range.size_bytes <= MAX_BUFFERED_CHUNK_BYTES:
             return await self._store_buffered_chunk()
         return await self._store_streamed_chunk()
 
@@ -146,7 +146,7 @@ class ChunkUpload:
         backup.stored_at = None
         await reserve_quota(session, self._context.settings, backup, self._range.clip_size)
         await self._check_disk_space()
-        await asyncio.to_thread(self._partial_file.create)
+        await asyncio.to_thread(self._partial_file.create_file)
 
     async def _finish_chunk(self, state: _LockedState) -> UploadProgress:
         """Return the progress after a written or repeated chunk, and store a complete clip."""
