@@ -9,6 +9,8 @@ import { defineBackgroundTask } from '@/services/device/createDeviceBackgroundTa
 import { runBackgroundBackup } from '@/store/backup/runBackgroundBackup';
 import { colors } from '@/theme';
 
+import { DesktopPreview } from './browser/DesktopPreview';
+import { isDesktopWindow } from './browser/isDesktopWindow';
 import { createDevServices } from './createDevServices';
 import { Faults } from './Faults';
 import { DevMenu } from './menu/DevMenu';
@@ -33,8 +35,6 @@ const styles = StyleSheet.create({
 defineBackgroundTask(async () => runBackgroundBackup(await servicesPromise));
 registerRootComponent(() => (
   <View style={styles.root}>
-    <Suspense>
-      <DevApp />
-    </Suspense>
+    <Suspense>{isDesktopWindow() ? <DesktopPreview /> : <DevApp />}</Suspense>
   </View>
 ));
