@@ -6,6 +6,7 @@ export const sizes = {
   screenMargin: 16,
   touchTarget: 44,
   button: 52,
+  header: 54,
   floatingButton: 62,
   tabBar: 64,
   tabBarInset: 14,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useGoBack } from '@/hooks/useGoBack';
+import { sizes } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -36,6 +37,11 @@ export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeader
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 54, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6 },
+  header: {
+    minHeight: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 6,
+  },
   titles: { flex: 1 },
 });

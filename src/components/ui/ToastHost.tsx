@@ -1,23 +1,21 @@
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { hideToast } from '@/store/toastSlice';
-import { durationsMs, sizes } from '@/theme';
+import { durationsMs } from '@/theme';
 
 import { Notice } from './Notice';
+import { useToastPosition } from './useToastPosition';
 
 const SHORT_TIMEOUT_MS = 3000;
 const LONG_TIMEOUT_MS = 6000;
-/** Below the header, so that a toast covers neither Back nor the controls at the bottom. */
-const TOP_OFFSET = 62;
 
 export function ToastHost(): ReactNode {
   const dispatch = useAppDispatch();
   const toast = useAppSelector((state) => state.toast);
-  const insets = useSafeAreaInsets();
+  const position = useToastPosition();
 
   useEffect(() => {
     if (!toast) return;
@@ -37,13 +35,13 @@ export function ToastHost(): ReactNode {
     },
   };
   return (
-    <View style={[styles.host, { top: insets.top + TOP_OFFSET }]}>
+    <View testID="toast-host" style={[styles.host, position]}>
       <Animated.View
         key={toast.id}
         entering={FadeInUp.duration(durationsMs.fast)}
         style={styles.frame}
       >
-        <Pressable accessible={false} onPress={() => dispatch(hideToast())}>
+        <Pressable accessible={false} tabIndex={-1} onPress={() => dispatch(hideToast())}>
           <Notice
             testID="toast"
             message={toast.message}
@@ -58,13 +56,7 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  host: {
-    position: 'absolute',
-    left: sizes.screenMargin,
-    right: sizes.screenMargin,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  frame: { width: '100%', maxWidth: 400 },
+  host: { position: 'absolute', pointerEvents: 'box-none' },
+  frame: { width: '100%', maxWidth: 376 },
   toast: { boxShadow: '0 8px 24px rgba(0, 0, 0, 0.5)' },
 });
