@@ -6,9 +6,9 @@ import { spacing } from '@/theme';
 
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
-import { Icon } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
+import { SelectedIcon } from '../ui/SelectedIcon';
 
 export function MenuSheet({
   title,
@@ -35,9 +35,7 @@ export function MenuSheet({
             color={item.isDestructive ? 'error' : undefined}
             disabled={item.isDisabled}
             testID={item.testID}
-            trailing={
-              item.isSelected ? <Icon name="checkmark-circle" size={22} color="accent" /> : null
-            }
+            trailing={item.isSelected ? <SelectedIcon /> : null}
             onPress={() => {
               onClose();
               item.onPress();

@@ -6,6 +6,7 @@ import { useDialogs } from '@/hooks/useDialogs';
 import { selectSettings } from '@/store/settings/settingsSlice';
 import { updateSettings } from '@/store/settings/settingsThunks';
 
+import { createFrameRateItems } from '../camera/createFrameRateItems';
 import { ListRow } from '../ui/ListRow';
 
 export function FrameRateRow(): ReactNode {
@@ -18,12 +19,9 @@ export function FrameRateRow(): ReactNode {
       title: 'Default frame rate',
       message:
         'A higher rate gives finer times, but needs more light and storage. A camera without this rate uses its next lower one.',
-      items: FRAME_RATES.map((frameRate) => ({
-        label: `${frameRate} fps`,
-        description: `One frame is ${(1000 / frameRate).toFixed(1)} ms`,
-        isSelected: frameRate === defaultFrameRate,
-        onPress: () => dispatch(updateSettings({ defaultFrameRate: frameRate })),
-      })),
+      items: createFrameRateItems(FRAME_RATES, defaultFrameRate, (frameRate) =>
+        dispatch(updateSettings({ defaultFrameRate: frameRate })),
+      ),
     });
   }
 

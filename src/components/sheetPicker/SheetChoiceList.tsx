@@ -7,9 +7,9 @@ import { useDialogs } from '@/hooks/useDialogs';
 import { spacing } from '@/theme';
 
 import { createSheetMenuItem } from './createSheetMenuItem';
-import { Icon } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
-import { ListRow, type ListRowProps } from '../ui/ListRow';
+import { ListRow } from '../ui/ListRow';
+import { RadioRow } from '../ui/RadioRow';
 import { SectionLabel } from '../ui/SectionLabel';
 
 /** The other sheets are in a menu, so that the columns stay in view. */
@@ -23,23 +23,6 @@ type SheetChoiceListProps = {
   /** Shown below "New sheet" while that is selected. */
   children: ReactNode;
 };
-
-function ChoiceRow({
-  isSelected,
-  value,
-  ...rowProps
-}: ListRowProps & { isSelected: boolean }): ReactNode {
-  return (
-    <ListRow
-      role="radio"
-      aria-checked={isSelected}
-      aria-label={rowProps.title}
-      value={isSelected ? undefined : value}
-      trailing={isSelected ? <Icon name="checkmark-circle" size={22} color="accent" /> : null}
-      {...rowProps}
-    />
-  );
-}
 
 export function SheetChoiceList({
   sheets,
@@ -67,7 +50,13 @@ export function SheetChoiceList({
       <SectionLabel style={styles.label}>Sheet</SectionLabel>
       <ListGroup role="radiogroup">
         {listedItems.map(({ id, label, description, ...rowProps }) => (
-          <ChoiceRow key={id} title={label} value={description} {...rowProps} />
+          <RadioRow
+            key={id}
+            title={label}
+            aria-label={label}
+            value={rowProps.isSelected ? undefined : description}
+            {...rowProps}
+          />
         ))}
         {hasMenu && !isCollapsed && (
           <ListRow
@@ -77,7 +66,7 @@ export function SheetChoiceList({
           />
         )}
         {!isCollapsed && (
-          <ChoiceRow
+          <RadioRow
             title="New sheet"
             icon="add"
             color="accentText"

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CameraControls } from '@/hooks/useCameraControls';
 import { useDialogs } from '@/hooks/useDialogs';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { spacing } from '@/theme';
 
-import { formatPrecision } from '../camera/formatPrecision';
+import { createFrameRateItems } from '../camera/createFrameRateItems';
 import { OverlayPill } from '../camera/OverlayPill';
 import { SwitchCameraButton } from '../camera/SwitchCameraButton';
 import { ZoomButton } from '../camera/ZoomButton';
@@ -13,23 +14,21 @@ import { ZoomButton } from '../camera/ZoomButton';
 export function SoloCameraControls({ controls }: { controls: CameraControls }): ReactNode {
   const dialogs = useDialogs();
   const { device, selectedFps } = controls;
+  // In landscape the preview is too narrow for the camera's name.
+  const isLandscape = useIsLandscape();
+  const cameraName = device.position === 'back' ? 'Back camera' : 'Front camera';
 
   function showFrameRateMenu(): void {
     dialogs.showMenu({
       title: 'Frame rate',
-      items: device.frameRates.map((frameRate) => ({
-        label: `${frameRate} fps`,
-        description: `Times to ${formatPrecision(frameRate)}`,
-        isSelected: frameRate === selectedFps,
-        onPress: () => controls.setFrameRate(frameRate),
-      })),
+      items: createFrameRateItems(device.frameRates, selectedFps, controls.setFrameRate),
     });
   }
 
   return (
     <View style={styles.row}>
       <OverlayPill
-        label={`${device.position === 'back' ? 'Back' : 'Front'} camera · ${selectedFps} fps`}
+        label={isLandscape ? `${selectedFps} fps` : `${cameraName} · ${selectedFps} fps`}
         aria-label={`Frame rate, ${selectedFps} fps`}
         hasMenu
         testID="solo-frame-rate"

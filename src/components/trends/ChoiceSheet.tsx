@@ -7,9 +7,8 @@ import { spacing } from '@/theme';
 
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
-import { Icon } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
+import { RadioRow } from '../ui/RadioRow';
 import { TextField } from '../ui/TextField';
 
 const MAX_COUNT_WITHOUT_SEARCH = 8;
@@ -67,14 +66,10 @@ export function ChoiceSheet({
       ) : (
         <ListGroup role="radiogroup">
           {matches.slice(0, MAX_VISIBLE_COUNT).map(({ label, isSelected, onSelect }, index) => (
-            <ListRow
+            <RadioRow
               key={index}
-              role="radio"
-              aria-checked={isSelected}
+              isSelected={isSelected ?? false}
               title={label}
-              trailing={
-                isSelected ? <Icon name="checkmark-circle" size={22} color="accent" /> : null
-              }
               onPress={() => {
                 onClose();
                 onSelect();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
+import { SelectedIcon } from './SelectedIcon';
 
 type RadioRowProps = Omit<ListRowProps, 'trailing'> & { isSelected: boolean };
 
@@ -11,13 +11,7 @@ export function RadioRow({ isSelected, ...rowProps }: RadioRowProps): ReactNode 
     <ListRow
       role="radio"
       aria-checked={isSelected}
-      trailing={
-        <Icon
-          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          size={22}
-          color={isSelected ? 'accent' : 'onSurfaceMuted'}
-        />
-      }
+      trailing={isSelected ? <SelectedIcon /> : null}
       {...rowProps}
     />
   );
