@@ -20,8 +20,10 @@ export const colors = {
   border: 'rgba(255, 255, 255, 0.11)',
   divider: 'rgba(255, 255, 255, 0.08)',
   track: 'rgba(255, 255, 255, 0.16)',
-  /** Behind a modal panel, or behind text drawn over video. */
+  /** Dims what is behind a modal panel or a camera's controls. */
   scrim: 'rgba(0, 0, 0, 0.62)',
+  /** A button or label over video. It is lighter than the bars around a letterboxed frame. */
+  overlay: 'rgba(34, 30, 28, 0.78)',
   tabBar: 'rgba(30, 27, 25, 0.82)',
   glowSecondary: '#8B5CF6',
   videoBackground: '#000000',

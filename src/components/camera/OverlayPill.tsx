@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.overlay,
   },
   selected: { backgroundColor: colors.onSurface },
   label: { flexShrink: 1 },

@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
   badge: {
     paddingHorizontal: spacing.sm,
     borderRadius: radii.sm,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.overlay,
     pointerEvents: 'none',
   },
   title: { flexShrink: 1, paddingVertical: spacing.xs },

@@ -24,7 +24,7 @@ export function EditorHeader(): ReactNode {
 
   return (
     <ScreenHeader title={video.title} subtitle={details.join(' · ')}>
-      <EditorButtons variant="plain" />
+      <EditorButtons />
     </ScreenHeader>
   );
 }

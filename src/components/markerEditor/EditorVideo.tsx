@@ -3,7 +3,6 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useGoBack } from '@/hooks/useGoBack';
 import { useTransportState } from '@/hooks/useTransportState';
-import { spacing } from '@/theme';
 
 import { EditorButtons } from './EditorButtons';
 import { useEditorContext } from './EditorContext';
@@ -11,9 +10,9 @@ import { GuideLineButton } from './GuideLineButton';
 import { GuideLineOverlay } from './GuideLineOverlay';
 import { MarkerBadge } from './MarkerBadge';
 import { useVideoZoom } from '../player/useVideoZoom';
+import { VideoToolButton } from '../player/VideoToolButton';
 import { ZoomableVideo } from '../player/ZoomableVideo';
 import { ZoomButton } from '../player/ZoomButton';
-import { IconButton } from '../ui/IconButton';
 
 type EditorVideoProps = {
   /** Adds the header's buttons, for a layout without a header. */
@@ -35,15 +34,9 @@ export function EditorVideo({
 
   return (
     <ZoomableVideo player={player} videoZoom={videoZoom} testID="editor-video" style={style}>
-      <View style={[styles.toolbar, hasNavigationButtons && styles.navigationToolbar]}>
+      <View style={styles.toolbar}>
         {hasNavigationButtons && (
-          <IconButton
-            icon="chevron-back"
-            label="Back"
-            variant="overlay"
-            testID="back"
-            onPress={goBack}
-          />
+          <VideoToolButton icon="chevron-back" label="Back" testID="back" onPress={goBack} />
         )}
         <View style={styles.badgeContainer}>
           <MarkerBadge />
@@ -51,7 +44,7 @@ export function EditorVideo({
         {isReady && <GuideLineButton videoZoom={videoZoom} />}
         {isReady && <ZoomButton videoZoom={videoZoom} />}
         {children}
-        {hasNavigationButtons && <EditorButtons variant="overlay" />}
+        {hasNavigationButtons && <EditorButtons isOverVideo />}
       </View>
       {/* Above the toolbar, so that a handle dropped on a button can be dragged off it. */}
       {isReady && video.guideLine && (
@@ -63,6 +56,5 @@ export function EditorVideo({
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', padding: 2, pointerEvents: 'box-none' },
-  navigationToolbar: { gap: spacing.xs, padding: spacing.sm },
   badgeContainer: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
 });

@@ -33,7 +33,7 @@ export function VideoToolButton({
       {...pressableProps}
     >
       <View style={styles.content}>
-        <Icon name={icon} size={16} color={iconColor} />
+        <Icon name={icon} size={18} color={pressableProps.disabled ? 'track' : iconColor} />
         {text ? (
           <AppText variant="captionStrong" numberOfLines={1} style={styles.text}>
             {text}
@@ -49,17 +49,17 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: spacing.xs,
   },
   pressed: { opacity: 0.6 },
   content: {
-    minHeight: 32,
+    minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    borderRadius: radii.sm,
-    backgroundColor: colors.scrim,
+    paddingHorizontal: 9,
+    borderRadius: radii.pill,
+    backgroundColor: colors.overlay,
   },
   text: { flexShrink: 1 },
 });

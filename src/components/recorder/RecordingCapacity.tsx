@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 3,
     borderRadius: radii.md,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.overlay,
   },
   text: { textAlign: 'center' },
 });

@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.overlay,
   },
   recording: { backgroundColor: colors.accent },
 });

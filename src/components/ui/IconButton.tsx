@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
   plain: {},
   filled: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
   accent: { backgroundColor: colors.accent },
-  overlay: { backgroundColor: colors.scrim },
+  overlay: { backgroundColor: colors.overlay },
 });

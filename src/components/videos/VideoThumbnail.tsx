@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     paddingVertical: 2,
     borderRadius: radii.sm,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.overlay,
   },
 });
