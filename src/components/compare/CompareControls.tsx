@@ -17,7 +17,7 @@ export function PortraitControls({ comparison }: { comparison: Comparison }): Re
   return (
     <View style={styles.portrait}>
       <View style={styles.row}>
-        <OffsetReadout comparison={comparison} direction="column" />
+        <OffsetReadout comparison={comparison} />
         <LockButton comparison={comparison} />
         {transport && <SpeedButton transport={transport} />}
         {transport && <PlayButton transport={transport} />}

@@ -25,7 +25,7 @@ export function CompareHeader({
   return (
     <ScreenHeader title="Compare">
       <View style={styles.chips}>
-        {isLandscape && <OffsetReadout comparison={comparison} direction="row" />}
+        {isLandscape && <OffsetReadout comparison={comparison} isCompact />}
         {isLandscape && <LockButton comparison={comparison} />}
         <Chip
           label="Splits"
@@ -56,5 +56,5 @@ export function CompareHeader({
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', gap: spacing.sm, marginRight: spacing.xs },
+  chips: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginRight: spacing.xs },
 });

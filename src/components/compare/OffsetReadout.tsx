@@ -19,12 +19,12 @@ function UnlockedOffset({ comparison: { clips, players } }: { comparison: Compar
   return formatOffset(calculateOffsetMs(clips, [firstIndex, secondIndex]));
 }
 
-type OffsetReadoutProps = { comparison: Comparison; direction: 'row' | 'column' };
+type OffsetReadoutProps = { comparison: Comparison; isCompact?: boolean };
 
-export function OffsetReadout({ comparison, direction }: OffsetReadoutProps): ReactNode {
+export function OffsetReadout({ comparison, isCompact }: OffsetReadoutProps): ReactNode {
   const { lock } = comparison;
   return (
-    <View accessible style={styles[direction]}>
+    <View accessible style={isCompact ? styles.compact : styles.regular}>
       <AppText variant="caption" color="onSurfaceMuted" numberOfLines={1}>
         Offset, B − A
       </AppText>
@@ -33,7 +33,7 @@ export function OffsetReadout({ comparison, direction }: OffsetReadoutProps): Re
         testID="compare-offset"
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={styles.value}
+        style={!isCompact && styles.largeValue}
       >
         {lock ? formatOffset(lock.offsetMs) : <UnlockedOffset comparison={comparison} />}
       </AppText>
@@ -42,7 +42,7 @@ export function OffsetReadout({ comparison, direction }: OffsetReadoutProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginRight: spacing.sm },
-  column: { flex: 1 },
-  value: { fontSize: 38, lineHeight: 46 },
+  compact: { alignItems: 'flex-end', marginRight: spacing.sm },
+  regular: { flex: 1 },
+  largeValue: { fontSize: 38, lineHeight: 46 },
 });

@@ -11,6 +11,8 @@ import { useEditorContext } from './EditorContext';
 import { AppText } from '../ui/AppText';
 
 const MAX_FONT_SIZE = 54;
+/** The column shares a landscape screen's height with five rows of controls. */
+const LINE_HEIGHTS = { row: 67, column: 60 };
 /** The mean character width of a time as a fraction of the font size, with a small margin. */
 const CHARACTER_WIDTH_RATIO = 0.41;
 /** The width of m:ss.SSS at MAX_FONT_SIZE. A longer time or a narrower screen reduces the size. */
@@ -40,7 +42,7 @@ export function TimeReadout({ direction }: { direction: 'row' | 'column' }): Rea
           testID="elapsed-time"
           variant="timeDisplay"
           color={start ? 'onSurface' : 'onSurfaceMuted'}
-          style={{ fontSize }}
+          style={{ fontSize, lineHeight: LINE_HEIGHTS[direction] }}
         >
           {timeText}
         </AppText>

@@ -97,5 +97,9 @@ const styles = StyleSheet.create({
     justifyContent: 'space-evenly',
     paddingVertical: spacing.sm,
   },
-  shutterBarLandscape: { flexDirection: 'column-reverse', paddingRight: spacing.sm },
+  shutterBarLandscape: {
+    flexDirection: 'column-reverse',
+    justifyContent: 'space-between',
+    paddingRight: sizes.screenMargin,
+  },
 });

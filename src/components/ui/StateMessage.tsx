@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { spacing } from '@/theme';
 
 import { AppText } from './AppText';
@@ -24,13 +25,19 @@ export function StateMessage({
   children,
   style,
 }: StateMessageProps): ReactNode {
+  // A landscape screen has room only for the text and the buttons.
+  const hasIcon = !useIsLandscape();
   return (
     <ScrollView
       contentContainerStyle={[styles.content, style]}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
     >
-      <IconTile icon={icon} size={92} />
+      {hasIcon && (
+        <View style={styles.icon}>
+          <IconTile icon={icon} size={92} />
+        </View>
+      )}
       <AppText role="heading" variant="title" style={styles.title}>
         {title}
       </AppText>
@@ -50,7 +57,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxl,
     paddingVertical: spacing.lg,
   },
-  title: { marginTop: spacing.xl, textAlign: 'center' },
+  icon: { marginBottom: spacing.xl },
+  title: { textAlign: 'center' },
   message: { marginTop: spacing.sm, maxWidth: 400, textAlign: 'center' },
   actions: { marginTop: spacing.xl, width: '100%', maxWidth: 400, gap: spacing.sm },
 });
