@@ -8,7 +8,7 @@ import type { DialogViewProps } from '@/services/DialogView';
 import { colors, radii, spacing } from '@/theme';
 
 const BUTTON_VARIANTS = {
-  default: 'primary',
+  default: 'secondary',
   cancel: 'secondary',
   destructive: 'destructive',
 } as const;
@@ -21,6 +21,7 @@ export function BrowserDialogView({
   onRequestClose,
 }: DialogViewProps): ReactNode {
   const isRow = buttons.length <= 2;
+  const primaryIndex = buttons.findIndex(({ kind }) => kind === 'default');
   return (
     <Modal transparent onRequestClose={onRequestClose}>
       <View style={styles.scrim}>
@@ -40,11 +41,11 @@ export function BrowserDialogView({
             />
           )}
           <View style={[styles.buttons, isRow && styles.row]}>
-            {buttons.map(({ label, kind, onPress }) => (
+            {buttons.map(({ label, kind, onPress }, index) => (
               <Button
                 key={label}
                 label={label}
-                variant={BUTTON_VARIANTS[kind]}
+                variant={index === primaryIndex ? 'primary' : BUTTON_VARIANTS[kind]}
                 style={isRow && styles.rowButton}
                 onPress={onPress}
               />

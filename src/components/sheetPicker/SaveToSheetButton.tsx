@@ -18,13 +18,17 @@ import { openResultRow } from '../navigation/openResultRow';
 import { Chip, type ChipProps } from '../ui/Chip';
 
 const APPEARANCES = {
-  unsaved: { label: 'Save to sheet', icon: 'grid-outline', isSelected: true },
-  stale: { label: 'Update sheet', icon: 'sync', isSelected: true },
+  unsaved: { label: 'Save to sheet', icon: 'grid-outline' },
+  stale: { label: 'Update sheet', icon: 'sync' },
   saved: { label: 'Saved', icon: 'checkmark-circle', hasMenu: true },
 } satisfies Record<string, ChipProps>;
 
 /** In points at the default text size. A narrower window needs the space for the result tabs. */
 const MIN_WINDOW_WIDTH_FOR_ICON = 340;
+
+function hasFinish(markers: VideoResultSource['markers']): boolean {
+  return markers.some(({ kind }) => kind === 'finish');
+}
 
 function getSaveState(saveStatus: SaveStatus | null | undefined): keyof typeof APPEARANCES {
   if (!saveStatus || saveStatus.linkedSheets.length === 0) return 'unsaved';
@@ -43,7 +47,7 @@ export function SaveToSheetButton({ videoId }: { videoId: string }): ReactNode {
 
   /** Resolves to true if the video has a finish, which the user may just have made from a lap. */
   async function ensureFinish({ markers, slowMotionFactor }: VideoResultSource): Promise<boolean> {
-    if (markers.some(({ kind }) => kind === 'finish')) return true;
+    if (hasFinish(markers)) return true;
 
     const lastLap = calculateLapResults(markers, slowMotionFactor).at(-1);
     if (!lastLap) {
@@ -102,11 +106,16 @@ export function SaveToSheetButton({ videoId }: { videoId: string }): ReactNode {
     }
   });
 
-  const appearance = APPEARANCES[getSaveState(saveStatus)];
+  const displayedState = getSaveState(saveStatus);
+  const appearance = APPEARANCES[displayedState];
+  const hasUnsavedResults =
+    displayedState === 'stale' ||
+    (displayedState === 'unsaved' && hasFinish(saveStatus?.source.markers ?? []));
   return (
     <Chip
       {...appearance}
       icon={width / fontScale < MIN_WINDOW_WIDTH_FOR_ICON ? undefined : appearance.icon}
+      isSelected={hasUnsavedResults}
       aria-selected={undefined}
       testID="save-to-sheet"
       style={styles.chip}

@@ -14,6 +14,9 @@ const VARIANTS = {
   text: { fill: 'transparent', border: 'transparent', text: 'accentText' },
 } satisfies Record<string, Record<'fill' | 'border' | 'text', ColorToken>>;
 
+/** A dimmed accent fill would hide its dark label, so a disabled primary button is neutral. */
+const DISABLED_PRIMARY = VARIANTS.secondary;
+
 export type ButtonProps = Omit<TouchableProps, 'children'> & {
   label: string;
   icon?: IconName;
@@ -28,14 +31,16 @@ export function Button({
   label,
   icon,
   variant = 'primary',
-  color = VARIANTS[variant].text,
+  color,
   size = 'regular',
   isLoading = false,
   disabled,
   style,
   ...touchableProps
 }: ButtonProps): ReactNode {
-  const { fill, border } = VARIANTS[variant];
+  const { fill, border, text } =
+    disabled && variant === 'primary' ? DISABLED_PRIMARY : VARIANTS[variant];
+  const contentColor = color ?? text;
   return (
     <Touchable
       aria-label={label}
@@ -44,11 +49,11 @@ export function Button({
       style={[styles.button, { backgroundColor: colors[fill], borderColor: colors[border] }, style]}
       {...touchableProps}
     >
-      {isLoading && <ActivityIndicator color={colors[color]} />}
-      {icon && !isLoading && <Icon name={icon} size={18} color={color} />}
+      {isLoading && <ActivityIndicator color={colors[contentColor]} />}
+      {icon && !isLoading && <Icon name={icon} size={18} color={contentColor} />}
       <AppText
         variant={size === 'large' ? 'heading' : 'bodyStrong'}
-        color={color}
+        color={contentColor}
         numberOfLines={2}
         style={styles.label}
       >
