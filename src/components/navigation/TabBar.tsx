@@ -1,4 +1,5 @@
 import { BlurView, type BlurViewProps } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTabTrigger } from 'expo-router/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +17,9 @@ export const TABS = [
   { name: 'stopwatch', href: '/stopwatch', label: 'Stopwatch', icon: 'stopwatch' },
   { name: 'settings', href: '/settings', label: 'Settings', icon: 'settings' },
 ] as const;
+
+/** Hides the strip of a list that scrolls between the bar and the bottom of the screen. */
+const FADE_COLORS = [colors.transparent, colors.surface, colors.surface] as const;
 
 function TabButton({ name, label, icon }: (typeof TABS)[number]): ReactNode {
   const { isFocused, onPress } = useTabTrigger({ name }).triggerProps;
@@ -40,24 +44,31 @@ function TabButton({ name, label, icon }: (typeof TABS)[number]): ReactNode {
 export function TabBar({ blurTarget }: Pick<BlurViewProps, 'blurTarget'>): ReactNode {
   const { bottom } = useTabBarLayout();
   return (
-    <View style={[styles.bar, { bottom }]}>
-      <BlurView
-        tint="dark"
-        intensity={40}
-        blurTarget={blurTarget}
-        blurMethod="dimezisBlurViewSdk31Plus"
-        style={StyleSheet.absoluteFill}
+    <>
+      <LinearGradient
+        colors={FADE_COLORS}
+        style={[styles.fade, { height: bottom + sizes.tabBar }]}
       />
-      <View role="tablist" style={styles.tabs}>
-        {TABS.map((tab) => (
-          <TabButton key={tab.name} {...tab} />
-        ))}
+      <View style={[styles.bar, { bottom }]}>
+        <BlurView
+          tint="dark"
+          intensity={40}
+          blurTarget={blurTarget}
+          blurMethod="dimezisBlurViewSdk31Plus"
+          style={StyleSheet.absoluteFill}
+        />
+        <View role="tablist" style={styles.tabs}>
+          {TABS.map((tab) => (
+            <TabButton key={tab.name} {...tab} />
+          ))}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: sizes.tabBarInset,
