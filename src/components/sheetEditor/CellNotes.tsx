@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -28,7 +28,6 @@ export function CellNotes({ mismatchMessage, comment, onEditComment }: CellNotes
       {comment !== null && (
         <Touchable
           aria-label={`Edit comment: ${comment}`}
-          hitSlop={spacing.sm}
           style={styles.note}
           onPress={onEditComment}
         >
@@ -43,6 +42,11 @@ export function CellNotes({ mismatchMessage, comment, onEditComment }: CellNotes
 }
 
 const styles = StyleSheet.create({
-  note: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  note: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   text: { flex: 1 },
 });

@@ -52,7 +52,7 @@ export function SelectionPanel({
         {cell ? (
           <Touchable
             aria-label={`Edit ${cell.title}`}
-            style={styles.summary}
+            style={[styles.summary, styles.summaryButton]}
             onPress={() => onEdit(cell.address)}
           >
             <AppText
@@ -120,5 +120,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   summary: { flexGrow: 1, flexBasis: 92 },
+  summaryButton: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   inlineNotes: { flex: 2 },
 });
