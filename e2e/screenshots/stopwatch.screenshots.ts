@@ -37,7 +37,7 @@ test('stopwatch', async ({ page }) => {
   await captureScreen(page, 'stopwatch-saved');
 
   await page.getByTestId('edit-saved-run').click();
-  await page.getByLabel('Saved date').fill('01/02/2027');
+  await page.getByLabel('Date', { exact: true }).fill('01/02/2027');
   await page.getByTestId('save-run-details').click();
   await captureScreen(page, 'stopwatch-edit-run');
 });

@@ -60,7 +60,7 @@ export function useVideoActions(): VideoActions {
 
     function showVideoMenu(video: ActionTarget): void {
       const items: MenuItem[] = [
-        { label: 'Rename', icon: 'pencil-outline', onPress: () => renameVideo(video) },
+        { label: 'Rename', icon: 'create-outline', onPress: () => renameVideo(video) },
         {
           label: 'Delete',
           icon: 'trash-outline',

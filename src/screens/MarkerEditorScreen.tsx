@@ -52,7 +52,7 @@ export function MarkerEditorScreen(): ReactNode {
     if (failedQueries.length === 0) return <LoadingState />;
     return (
       <ErrorState
-        title="This video could not be opened"
+        title="Could not open this video"
         error={failedQueries[0].error}
         onRetry={() => failedQueries.forEach((query) => query.refetch())}
       />

@@ -35,7 +35,7 @@ export function RestoreScreen(): ReactNode {
         />
       );
     }
-    if (error) return <ErrorState title="Restore could not open" error={error} onRetry={refetch} />;
+    if (error) return <ErrorState title="Could not open Restore" error={error} onRetry={refetch} />;
     if (!downloads) return <LoadingState />;
     if (downloads.length > 0) return <RestoreProgress downloads={downloads} />;
     if (plan) return <RestorePreview plan={plan} onCancel={closePreview} />;

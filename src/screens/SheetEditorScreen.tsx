@@ -34,7 +34,7 @@ export function SheetEditorScreen(): ReactNode {
       <Screen>
         <ScreenHeader title="Sheet" />
         {error ? (
-          <ErrorState title="This sheet could not be opened" error={error} onRetry={refetch} />
+          <ErrorState title="Could not open this sheet" error={error} onRetry={refetch} />
         ) : (
           <LoadingState />
         )}

@@ -35,7 +35,7 @@ export function SoloResultScreen(): ReactNode {
     if (soloSession === null) {
       return (
         <StateMessage
-          icon="repeat"
+          icon="person"
           title="Session not found"
           message="This session is not on this phone."
         >

@@ -93,8 +93,8 @@ describe('editing the saved run', () => {
   });
 
   it('changes the label and date of its row', async () => {
-    await fireEvent.changeText(screen.getByLabelText('Saved label'), 'Maya');
-    await fireEvent.changeText(screen.getByLabelText('Saved date'), '2 Jan 2027');
+    await fireEvent.changeText(screen.getByLabelText('Athlete'), 'Maya');
+    await fireEvent.changeText(screen.getByLabelText('Date'), '2 Jan 2027');
     await app.user.press(getButton('Save'));
 
     const records = await readSheetRecords(app, 'Manual log');
@@ -102,14 +102,14 @@ describe('editing the saved run', () => {
   });
 
   it('reports a blank date', async () => {
-    await fireEvent.changeText(screen.getByLabelText('Saved date'), '');
+    await fireEvent.changeText(screen.getByLabelText('Date'), '');
     await app.user.press(getButton('Save'));
 
     expect(screen.getByText('Enter a date.')).toBeOnTheScreen();
   });
 
   it('asks before discarding typed text', async () => {
-    await fireEvent.changeText(screen.getByLabelText('Saved label'), 'Maya');
+    await fireEvent.changeText(screen.getByLabelText('Athlete'), 'Maya');
     await app.user.press(getButton('Close'));
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();

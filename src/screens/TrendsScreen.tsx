@@ -27,7 +27,7 @@ export function TrendsScreen(): ReactNode {
   } = useGetTrendQuery({ sheetId, ...overrides }, { skip: !isFocused });
 
   function renderFallback(): ReactNode {
-    if (error) return <ErrorState title="Trends did not load" error={error} onRetry={refetch} />;
+    if (error) return <ErrorState title="Could not load trends" error={error} onRetry={refetch} />;
     return trend === undefined ? <LoadingState /> : <DeletedSheetState />;
   }
 

@@ -12,6 +12,8 @@ import { BottomSheet } from '../ui/BottomSheet';
 import { ListGroup } from '../ui/ListGroup';
 
 const NO_VALUE = '–';
+/** Larger times would touch in the narrowest window. */
+const MAX_TIME_FONT_SCALE = 1.15;
 
 function getDifferenceColor(differenceMs: number | null): ColorToken {
   if (!differenceMs) return 'onSurfaceMuted';
@@ -47,11 +49,21 @@ function SplitRow({ lapNumber, timesMs, differenceMs }: SplitComparison): ReactN
         {lapNumber === null ? 'Finish' : `Lap ${lapNumber}`}
       </AppText>
       {timesMs.map((timeMs, index) => (
-        <AppText key={SIDE_NAMES[index]} variant="timeSmall" style={styles.value}>
+        <AppText
+          key={SIDE_NAMES[index]}
+          variant="timeSmall"
+          maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+          style={styles.value}
+        >
           {timeMs === null ? NO_VALUE : formatTime(timeMs)}
         </AppText>
       ))}
-      <AppText variant="timeSmall" color={getDifferenceColor(differenceMs)} style={styles.value}>
+      <AppText
+        variant="timeSmall"
+        maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+        color={getDifferenceColor(differenceMs)}
+        style={styles.value}
+      >
         {differenceMs === null ? NO_VALUE : formatGap(differenceMs)}
       </AppText>
     </View>
@@ -67,7 +79,7 @@ export function SplitsSheet({
 }): ReactNode {
   const comparisons = compareSplits(clips);
   return (
-    <BottomSheet title="Laps and finishes" onClose={onClose}>
+    <BottomSheet title="Splits" onClose={onClose}>
       <View style={styles.content}>
         <AppText color="onSurfaceMuted">
           {comparisons.length === 0

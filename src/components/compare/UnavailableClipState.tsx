@@ -17,7 +17,7 @@ function renderState(clip: UnavailableClip): ReactNode {
     case 'failed':
       return (
         <ErrorState
-          title="These videos could not be opened"
+          title="Could not open these videos"
           error={clip.error}
           onRetry={clip.refetchClip}
         />

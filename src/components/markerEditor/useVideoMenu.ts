@@ -55,7 +55,7 @@ export function useVideoMenu(): () => void {
     showMenu({
       title: video.title,
       items: [
-        { label: 'Rename', icon: 'pencil-outline', onPress: () => renameVideo(video) },
+        { label: 'Rename video', icon: 'create-outline', onPress: () => renameVideo(video) },
         {
           label: 'Filmed at',
           description: `${getFilmedFps(video)} fps · ${describeSlowMotion(video.slowMotionFactor)}`,

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   heading: { flexShrink: 1, paddingHorizontal: spacing.sm },
-  largeTitle: { maxWidth: 280, marginTop: spacing.sm, fontSize: 46, lineHeight: 50 },
+  largeTitle: { maxWidth: 280, marginVertical: spacing.xs, fontSize: 46, lineHeight: 50 },
   content: { gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingTop: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.sm },
   sideFooter: { width: '48%', justifyContent: 'center' },

@@ -40,7 +40,7 @@ export function SheetHeader({ sheet, editor }: SheetHeaderProps): ReactNode {
           onPress: () =>
             editor.edits.applyEdit({ kind: 'setFirstColumnPinned', isPinned: !isPinned }),
         },
-        { label: 'Rename sheet', icon: 'pencil-outline', onPress: () => renameSheet(summary) },
+        { label: 'Rename sheet', icon: 'create-outline', onPress: () => renameSheet(summary) },
         { label: 'Duplicate sheet', icon: 'copy-outline', onPress: () => duplicateSheet(summary) },
         {
           label: 'Delete sheet',

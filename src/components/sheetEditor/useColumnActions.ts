@@ -122,7 +122,7 @@ export function useColumnActions({
         createSortItem(column, 'descending'),
         {
           label: 'Rename',
-          icon: 'pencil-outline',
+          icon: 'create-outline',
           onPress: () =>
             showNamePrompt('Rename column', title, (newTitle) =>
               edits.submitEdit({ kind: 'renameColumn', col, title: newTitle }),

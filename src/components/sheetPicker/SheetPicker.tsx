@@ -55,7 +55,7 @@ export function SheetPicker({
   function renderContent(): ReactNode {
     if (form.loadError) {
       return (
-        <ErrorState title="Sheets didn’t load" error={form.loadError} onRetry={form.retryLoad} />
+        <ErrorState title="Could not load sheets" error={form.loadError} onRetry={form.retryLoad} />
       );
     }
     if (!sheets) return <LoadingState />;

@@ -21,7 +21,7 @@ export function SheetList({ sheets }: { sheets: readonly SheetSummary[] }): Reac
     dialogs.showMenu({
       title: sheet.name,
       items: [
-        { label: 'Rename', icon: 'pencil-outline', onPress: () => renameSheet(sheet) },
+        { label: 'Rename', icon: 'create-outline', onPress: () => renameSheet(sheet) },
         { label: 'Duplicate', icon: 'copy-outline', onPress: () => duplicateSheet(sheet) },
         {
           label: 'Delete',

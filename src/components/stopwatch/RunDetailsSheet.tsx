@@ -48,8 +48,7 @@ export function RunDetailsSheet({ run, onClose }: { run: Run; onClose(): void })
       <View style={styles.fields}>
         <View style={styles.names}>
           <TextField
-            label="Saved label"
-            placeholder="Athlete"
+            label="Athlete"
             autoCapitalize="words"
             autoCorrect={false}
             value={label}
@@ -58,8 +57,7 @@ export function RunDetailsSheet({ run, onClose }: { run: Run; onClose(): void })
             onChangeText={setLabel}
           />
           <TextField
-            label="Saved event"
-            placeholder="Event"
+            label="Event"
             autoCapitalize="none"
             autoCorrect={false}
             value={event}
@@ -69,7 +67,7 @@ export function RunDetailsSheet({ run, onClose }: { run: Run; onClose(): void })
           />
         </View>
         <DateField
-          label="Saved date"
+          label="Date"
           value={dateText}
           errorMessage={dateError}
           onChangeText={(text) => {

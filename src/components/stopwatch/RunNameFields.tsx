@@ -32,7 +32,7 @@ export function RunNameFields(): ReactNode {
       <TextField
         {...FIELD_PROPS}
         label="Label"
-        icon="pricetag-outline"
+        icon="person-outline"
         placeholder={isStopped ? 'Next athlete' : 'Athlete'}
         autoCapitalize="words"
         value={label}
