@@ -4,6 +4,8 @@ export const FAULT_LABELS = {
   lowStorage: 'Low storage',
   diskFull: 'Disk fills while recording',
   databaseFailure: 'Database writes fail',
+  databaseReadFailure: 'Database reads fail',
+  databaseBlocked: 'Database does not respond',
   cameraDenied: 'Camera denied',
   microphoneDenied: 'Microphone denied',
   cameraFailure: 'Camera fails',

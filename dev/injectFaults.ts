@@ -2,7 +2,7 @@ import type { FileStorage } from '@/services/FileStorage';
 import type { Network, NetworkStatus } from '@/services/Network';
 import type { Sqlite } from '@/services/Sqlite';
 
-import type { Faults } from './Faults';
+import type { FaultName, Faults } from './Faults';
 
 export const LOW_STORAGE_FREE_BYTES = 320_000_000;
 
@@ -30,13 +30,30 @@ export function injectStorageFaults(files: FileStorage, faults: Faults): FileSto
   };
 }
 
-/** With `databaseFailure` active, every transaction fails at COMMIT. */
+function waitUntilInactive(faults: Faults, name: FaultName): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = faults.subscribe(() => {
+      if (faults.isActive(name)) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+/** `databaseFailure` fails each COMMIT. The other database faults block or fail each statement. */
 export function injectSqliteFaults(sqlite: Sqlite, faults: Faults): Sqlite {
   return {
     async openConnection() {
       const connection = await sqlite.openConnection();
       return {
-        executeStatement: (sql, params) => connection.executeStatement(sql, params),
+        async executeStatement(sql, params) {
+          if (faults.isActive('databaseBlocked'))
+            await waitUntilInactive(faults, 'databaseBlocked');
+          if (faults.isActive('databaseReadFailure')) {
+            throw new Error('SQLITE_IOERR: injected by the databaseReadFailure fault');
+          }
+          return connection.executeStatement(sql, params);
+        },
         async executeScript(sql) {
           if (sql === 'COMMIT' && faults.isActive('databaseFailure')) {
             throw new Error('SQLITE_FULL: injected by the databaseFailure fault');

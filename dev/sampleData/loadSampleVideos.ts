@@ -30,7 +30,7 @@ function createSampleVideos(nowMs: number, soloSessionId: string): SampleVideo[]
         { kind: 'lap', timeMs: 7780, label: 'Maya' },
         { kind: 'finish', timeMs: 13_340, label: 'Maya' },
         { kind: 'finish', timeMs: 13_900, label: 'Jonas' },
-        { kind: 'finish', timeMs: 14_020 },
+        { kind: 'finish', timeMs: 14_020, label: 'Priya' },
       ],
     },
     {

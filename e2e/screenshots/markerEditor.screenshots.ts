@@ -13,9 +13,15 @@ test('marking a race', async ({ page }) => {
   await captureScreen(page, 'editor-empty', { hasLandscape: true });
 
   await page.getByTestId('add-finish').click();
-  await captureScreen(page, 'editor-start-prompt');
+  await captureScreen(page, 'editor-start-prompt', { hasLandscape: true });
 
   await addMarker(page, 'start', 50);
+  await seekToFrame(page, 10);
+  await page.getByTestId('add-lap').click();
+  await expect(page.getByTestId('toast')).toContainText('Mark is before start');
+  await captureScreen(page, 'editor-before-start');
+  await expect(page.getByTestId('toast')).toBeHidden();
+
   await addMarker(page, 'lap', 389, 'Maya');
   await addMarker(page, 'finish', 667, 'Maya');
   await addMarker(page, 'finish', 695, 'Jonas');
@@ -40,6 +46,8 @@ test('marking a race', async ({ page }) => {
   await page.getByTestId('show-results').click();
   await expect(page.getByTestId('result-row')).toHaveCount(4);
   await page.screenshot({ path: 'screenshots/editor-results.844x390.png' });
+  await emulateDevice(page, '640x360');
+  await page.screenshot({ path: 'screenshots/editor-results.640x360.png' });
 });
 
 test('portrait clip', async ({ page }) => {

@@ -3,6 +3,12 @@ import { setFault } from '../support/devMenu';
 import { completePurchase } from '../support/purchasePremium';
 import { expect, test } from '../support/test';
 
+test('locked feature', async ({ page }) => {
+  await page.goto('/compare');
+  await expect(page.getByTestId('subscribe')).toBeVisible();
+  await captureScreen(page, 'premium-locked', { hasLandscape: true });
+});
+
 test('purchase', async ({ page }) => {
   await page.goto('/premium');
   await expect(page.getByTestId('subscribe')).toBeVisible();

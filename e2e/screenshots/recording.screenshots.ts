@@ -47,6 +47,20 @@ test('recorder without permission', async ({ page }) => {
   await captureScreen(page, 'recorder-denied', { hasLandscape: true });
 });
 
+test('solo without the microphone permission', async ({ page }) => {
+  await page.goto('/');
+  await setFault(page, 'microphoneDenied');
+  await page.getByRole('button', { name: 'Solo' }).click();
+  await expect(page.getByText('Microphone access is off')).toBeVisible();
+  await captureScreen(page, 'solo-denied', { hasLandscape: true });
+});
+
+test('unknown solo session', async ({ page }) => {
+  await page.goto('/solo/unknown');
+  await expect(page.getByText('Session not found')).toBeVisible();
+  await captureScreen(page, 'solo-result-not-found', { hasLandscape: true });
+});
+
 test('solo setup', async ({ page }) => {
   await page.goto('/solo');
   await pauseCameraSample(page);

@@ -86,12 +86,14 @@ test('sheet editor states', async ({ page }) => {
   await page.getByTestId('append-row').click();
   await page.getByTestId('cell-input').fill(LONG_NAME);
   await page.getByTestId('key-done').click();
+  await expect(getCell(page, 0, 0)).toHaveText(LONG_NAME);
   await captureEditor(page, 'long-names');
 
   await setFault(page, 'databaseFailure');
   await getCell(page, 0, 2).click();
   await pressKeys(page, '12.5');
   await page.getByTestId('key-done').click();
+  await expect(page.getByText('Time · row 1 was not saved')).toBeVisible();
   await captureEditor(page, 'save-failed');
 
   await page.goto('/sheet/deleted');

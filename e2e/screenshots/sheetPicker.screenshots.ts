@@ -12,6 +12,7 @@ test('Sheet Picker without sheets, and a correction after the save', async ({ pa
 
   await page.getByTestId('save-rows').click();
   await page.getByRole('button', { name: 'Saved' }).click();
+  await expect(page.getByTestId('menu')).toBeVisible();
   await captureScreen(page, 'sheet-picker-saved-menu');
   await page.getByTestId('close-sheet').click();
 

@@ -23,6 +23,7 @@ test('sheets list', async ({ page }) => {
   await page.getByTestId('sheet-name').fill(LONGEST_NAME);
   await setFault(page, 'databaseFailure');
   await page.getByTestId('create-sheet').click();
+  await expect(page.getByText(/could not be saved/)).toBeVisible();
   await captureScreen(page, 'sheets-new-failed');
 
   await setFault(page, 'databaseFailure', false);

@@ -4,6 +4,7 @@ const DEVICES = {
   '390x844': { width: 390, height: 844, insets: { top: 47, bottom: 34, left: 0, right: 0 } },
   '360x640': { width: 360, height: 640, insets: { top: 24, bottom: 0, left: 0, right: 0 } },
   '844x390': { width: 844, height: 390, insets: { top: 0, bottom: 21, left: 47, right: 47 } },
+  '640x360': { width: 640, height: 360, insets: { top: 24, bottom: 0, left: 0, right: 0 } },
 };
 const LAYOUT_DELAY_MS = 450;
 
@@ -44,6 +45,8 @@ export async function captureScreen(page: Page, name: string, { hasLandscape = f
   if (hasLandscape) {
     await emulateDevice(page, '844x390');
     await saveScreenshot('844x390');
+    await emulateDevice(page, '640x360');
+    await saveScreenshot('640x360');
   }
   await emulateDevice(page, '390x844');
   await saveScreenshot('390x844');
