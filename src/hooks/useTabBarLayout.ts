@@ -7,9 +7,12 @@ type TabBarLayout = {
   bottom: number;
   /** The bottom padding that keeps a tab's content clear of the tab bar. */
   contentInset: number;
+  /** Centres an empty or error state between the tab's title and the tab bar. */
+  stateStyle: { paddingBottom: number };
 };
 
 export function useTabBarLayout(): TabBarLayout {
   const bottom = Math.max(useSafeAreaInsets().bottom, sizes.tabBarInset);
-  return { bottom, contentInset: bottom + sizes.tabBar + spacing.lg };
+  const contentInset = bottom + sizes.tabBar + spacing.lg;
+  return { bottom, contentInset, stateStyle: { paddingBottom: contentInset + spacing.lg } };
 }

@@ -9,11 +9,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Overlay } from '@/components/ui/Overlay';
 import { TabScreen } from '@/components/ui/TabScreen';
+import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { useListSheetsQuery } from '@/store/sheets/sheetsApi';
 
 export function SheetsScreen(): ReactNode {
   // The screen stays mounted under the editor, where each edit would reload the list.
   const { data: sheets, error, refetch } = useListSheetsQuery(undefined, { skip: !useIsFocused() });
+  const { stateStyle } = useTabBarLayout();
   const [isPanelOpen, setIsPanelOpen] = useState(false);
   const sheetNames = sheets?.map((sheet) => sheet.name) ?? [];
   const hasSheets = sheetNames.length > 0;
@@ -24,7 +26,15 @@ export function SheetsScreen(): ReactNode {
   }
 
   function renderContent(): ReactNode {
-    if (error) return <ErrorState title="Could not load sheets" error={error} onRetry={refetch} />;
+    if (error)
+      return (
+        <ErrorState
+          title="Could not load sheets"
+          error={error}
+          onRetry={refetch}
+          style={stateStyle}
+        />
+      );
     if (!sheets) return <LoadingState />;
     if (!hasSheets) return <NoSheetsState onCreate={() => setIsPanelOpen(true)} />;
     return <SheetList sheets={sheets} />;

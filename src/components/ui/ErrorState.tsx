@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { findUserMessage } from '@/domain/errors';
 
@@ -11,9 +12,10 @@ type ErrorStateProps = {
   onRetry(): unknown;
   /** Further buttons, below "Try again". */
   children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
 };
 
-export function ErrorState({ title, error, onRetry, children }: ErrorStateProps): ReactNode {
+export function ErrorState({ title, error, onRetry, children, style }: ErrorStateProps): ReactNode {
   return (
     <StateMessage
       icon="alert-circle"
@@ -21,6 +23,7 @@ export function ErrorState({ title, error, onRetry, children }: ErrorStateProps)
       message={
         findUserMessage(error) ?? 'Try again. If it keeps happening, close and reopen Splitframe.'
       }
+      style={style}
     >
       <Button label="Try again" testID="retry" onPress={() => onRetry()} />
       {children}

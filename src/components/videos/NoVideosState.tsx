@@ -9,13 +9,13 @@ import { Button } from '../ui/Button';
 import { StateMessage } from '../ui/StateMessage';
 
 export function NoVideosState({ onImport }: { onImport(): void }): ReactNode {
-  const { contentInset } = useTabBarLayout();
+  const { stateStyle } = useTabBarLayout();
   return (
     <StateMessage
       icon="videocam"
       title="No videos yet"
       message="Film a race or a drill, then mark the start and each finish on the exact frame."
-      style={{ paddingBottom: contentInset + spacing.lg }}
+      style={stateStyle}
     >
       <View style={styles.row}>
         <Button
