@@ -66,6 +66,9 @@ export function DesktopPreview(): ReactNode {
             onPress={() => setIsLandscape(!isLandscape)}
           />
         </View>
+        <AppText variant="label" color="onSurfaceMuted">
+          On a phone, only the camera, video and sheet screens rotate.
+        </AppText>
       </View>
       <View style={styles.bezel}>
         <View style={[styles.screen, { width: width * scale, height: height * scale }]}>

@@ -24,7 +24,7 @@ function createSampleVideos(nowMs: number, soloSessionId: string): SampleVideo[]
       clip: raceClip,
       title: '100 m, heat 2',
       createdAt: nowMs,
-      guideLine: { start: { x: 0.71, y: 0.07 }, end: { x: 0.71, y: 0.93 } },
+      guideLine: { start: { x: 0.71, y: 0.3 }, end: { x: 0.71, y: 0.93 } },
       markers: [
         { kind: 'start', timeMs: 1000 },
         { kind: 'lap', timeMs: 7780, label: 'Maya' },
