@@ -11,7 +11,7 @@ describe('describeConflicts', () => {
   };
 
   it('names the cell and both values', () => {
-    expect(describeConflicts([conflict])).toBe('Maya, Time: “DQ” would become “0:12.360”.');
+    expect(describeConflicts([conflict])).toBe('Time: “DQ” would become “0:12.360” for Maya.');
   });
 
   it('counts the conflicts after the third', () => {

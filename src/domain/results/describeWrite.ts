@@ -11,13 +11,14 @@ function shortenText(text: string): string {
     : text;
 }
 
+/** The label is never first, because right-to-left text would reverse the whole line. */
 function describeConflict(conflict: EditConflict): string {
-  const name = shortenText(conflict.label ?? 'No name');
-  if (conflict.kind === 'row') return `${name}: the row you edited would be deleted.`;
+  const labelSuffix = conflict.label === null ? '' : ` for ${shortenText(conflict.label)}`;
+  if (conflict.kind === 'row') return `The row you edited${labelSuffix} would be deleted.`;
   const [current, next] = [conflict.currentValue, conflict.newValue].map((value) =>
     value === '' ? 'blank' : `“${shortenText(value)}”`,
   );
-  return `${name}, ${shortenText(conflict.columnTitle)}: ${current} would become ${next}.`;
+  return `${shortenText(conflict.columnTitle)}: ${current} would become ${next}${labelSuffix}.`;
 }
 
 /** Returns on-screen text with one line for each of the first few conflicts. */

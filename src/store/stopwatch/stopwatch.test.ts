@@ -269,7 +269,7 @@ describe('Stop after Resume with a time that was edited by hand', () => {
   it('reports the conflict and leaves the cell unchanged', async () => {
     expect(getStopwatch()).toMatchObject({
       hasEditConflict: true,
-      saveErrorMessage: 'No name, Time: “DQ” would become “0:02.000”.',
+      saveErrorMessage: 'Time: “DQ” would become “0:02.000”.',
     });
     expect(await readManualLog()).toMatchObject([{ Time: 'DQ' }]);
   });
