@@ -17,8 +17,8 @@ const CANONICAL_PATTERN = /^(?!0\d)(?:([1-9]\d*):(?=\d\d))?([0-5]?\d):([0-5]\d)\
 const TIME_PATTERNS = [
   // 1:02:03.456
   /^(\d+):(\d+):(\d+)(?:[.,](\d*))?[h"]?$/,
-  // 1:02.3
-  /^()(\d+):(\d+)(?:[.,](\d*))?['"]?$/,
+  // 1:02.3 and :45
+  /^()(\d*):(\d+)(?:[.,](\d*))?['"]?$/,
   // 1.02,3 as in Nordic result lists
   /^()(\d+)\.(\d\d),(\d+)$/,
   // 1.02.3 and 1.02.345. With two last digits, the first number could be hours.
