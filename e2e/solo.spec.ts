@@ -1,3 +1,4 @@
+import { addMarker } from './support/markerEditor';
 import { completePurchase, purchasePremium } from './support/purchasePremium';
 import { fillSoloSetup } from './support/soloSession';
 import { expect, test } from './support/test';
@@ -27,6 +28,23 @@ test('starts a session of 4 clips after a purchase', async ({ page }) => {
 
   await expect(page.getByTestId('solo-phase')).toHaveText('Recording');
   await expect(page.getByRole('heading', { name: 'Clip 1 of 4' })).toBeVisible();
+});
+
+test('compares the two clips of a session once both starts are set', async ({ page }) => {
+  await purchasePremium(page);
+  await page.getByRole('button', { name: 'Solo' }).first().click();
+  await fillSoloSetup(page, { clipCount: 2, clipLengthSec: 5, restSec: 3, firstCountdownSec: 3 });
+  await page.getByRole('button', { name: 'Start session' }).click();
+
+  await page.getByTestId('compare-clips').click({ timeout: 90_000 });
+  for (const clipNumber of [1, 2]) {
+    await expect(page.getByText(`“Solo clip ${clipNumber}” has none yet`)).toBeVisible();
+    await page.getByRole('button', { name: 'Set the start', exact: true }).click();
+    await addMarker(page, 'start', 50);
+    await page.getByRole('button', { name: 'Back to Compare' }).click();
+  }
+
+  await expect(page.getByTestId('elapsed-time')).toHaveText(['0:00.000', '0:00.000']);
 });
 
 test('reopens a session as cancelled after a restart', async ({ page }) => {

@@ -94,6 +94,18 @@ describe('saveVideoResults', () => {
     ]);
   });
 
+  it('writes 500 finishes as 500 rows', async () => {
+    for (let rank = 3; rank <= 500; rank++) {
+      await addMarker(`rank-${rank}`, 'finish', 14_000 + rank * 20);
+    }
+
+    await saveResults();
+
+    const records = await readSheet();
+    expect(records).toHaveLength(500);
+    expect(records[499]).toMatchObject({ Rank: '500', Time: '0:23.000' });
+  });
+
   it('adds no column for a skipped field', async () => {
     await saveResults({ mapping: { rank: 'skip', gapToPrevious: 'skip', gapToWinner: 'skip' } });
 
