@@ -1,15 +1,18 @@
 import { usePreventRemove } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { describeSheets } from '@/domain/results/describeWrite';
 import { useGetSaveStatusQuery } from '@/store/results/resultsApi';
+import { recordStaleVideo } from '@/store/results/staleVideoRecord';
 
+import { useAppDispatch } from './useAppStore';
 import { useDialogs } from './useDialogs';
 import { useExclusiveAction } from './useExclusiveAction';
 import { useSheetUpdate } from './useSheetUpdate';
 
 /** Asks before the calling screen is left while a sheet holds outdated rows of the video. */
 export function useStaleSheetGuard(videoId: string): void {
+  const dispatch = useAppDispatch();
   const { showChoice } = useDialogs();
   const updateSheets = useSheetUpdate(videoId);
   const [isLeaving, setIsLeaving] = useState(false);
@@ -47,4 +50,10 @@ export function useStaleSheetGuard(videoId: string): void {
   });
 
   usePreventRemove(mayBeStale && !isLeaving, ({ repeat }) => requestLeave(repeat));
+
+  // Closing the app bypasses the question, so useStaleSheetReminder asks at the next launch.
+  useEffect(
+    () => (mayBeStale ? dispatch(recordStaleVideo(videoId)) : undefined),
+    [dispatch, mayBeStale, videoId],
+  );
 }

@@ -15,6 +15,7 @@ import { VideoSearchResults } from '@/components/videos/VideoSearchResults';
 import { VideoShortcuts } from '@/components/videos/VideoShortcuts';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useImportVideo } from '@/hooks/useImportVideo';
+import { useStaleSheetReminder } from '@/hooks/useStaleSheetReminder';
 import { useVideoList } from '@/hooks/useVideoList';
 import { sizes, spacing } from '@/theme';
 
@@ -28,6 +29,7 @@ export function VideosScreen(): ReactNode {
   const isSearching = query !== null;
   if (isSearching && videos?.length === 0) setQuery(null);
   useBackButton(() => setQuery(null), isSearching && isFocused);
+  useStaleSheetReminder();
 
   function renderContent(): ReactNode {
     if (error) return <ErrorState title="Could not load videos" error={error} onRetry={refetch} />;

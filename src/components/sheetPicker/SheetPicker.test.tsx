@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { insertMarkers } from '@/database/markerRepository';
 import type { Marker } from '@/domain/timing/types';
 import { markersApi } from '@/store/markers/markersApi';
+import { consumeStaleVideoRecord } from '@/store/results/staleVideoRecord';
 import { videosApi } from '@/store/videos/videosApi';
 import { addTestSheet, editTestSheet } from '@dev/testing/addTestSheet';
 import { addTestVideo } from '@dev/testing/addTestVideo';
@@ -263,6 +264,15 @@ describe('after a save', () => {
 
     expect((await readSheet())[0].Time).toBe(expectedTime);
     expect(app.getPathname()).toMatch(expectedPath);
+  });
+
+  it('stores no reminder for the next launch after "Leave without updating"', async () => {
+    await moveStart();
+
+    await pressButton('Back');
+    await pressDialogButton('Leave without updating');
+
+    expect(await app.store.dispatch(consumeStaleVideoRecord())).toBeNull();
   });
 
   it('leaves without a question when a video with stale rows is deleted', async () => {

@@ -4,12 +4,13 @@ import type { Services } from '@/services/Services';
 
 import { markWipeFailed } from '../backup/backupSlice';
 import { updateIdentity } from '../identity/identityThunks';
+import { STALE_VIDEO_STORAGE_KEY } from '../results/staleVideoRecord';
 import { SETTINGS_STORAGE_KEY } from '../settings/settingsThunks';
 import { STOPWATCH_STORAGE_KEY } from '../stopwatch/initializeStopwatch';
 import type { AppThunk } from '../types';
 import { emptyDirectory } from '../videos/emptyDirectory';
 
-const STORAGE_KEYS = [SETTINGS_STORAGE_KEY, STOPWATCH_STORAGE_KEY];
+const STORAGE_KEYS = [SETTINGS_STORAGE_KEY, STALE_VIDEO_STORAGE_KEY, STOPWATCH_STORAGE_KEY];
 
 function deleteAllFiles(services: Services): Promise<PromiseSettledResult<void>[]> {
   return Promise.allSettled([
