@@ -56,7 +56,6 @@ export async function createBrowserFileStorage(): Promise<FileStorage> {
       await writeFile(destinationPath, [getFile(sourcePath)]);
       await deleteFile(sourcePath);
     },
-    createDirectory: async () => undefined,
     deleteFile,
   };
 }

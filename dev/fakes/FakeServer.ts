@@ -2,13 +2,13 @@ import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 
 
 import type { Server, SocketOptions } from '@/services/Server';
 
-import type { Faults } from '../Faults';
 import {
   createErrorResponse,
   FakeBackend,
   type FakeRequest,
   type FakeResponse,
 } from './FakeBackend';
+import type { Faults } from '../Faults';
 
 const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
@@ -18,7 +18,7 @@ const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
  */
 export type InjectedFailure = 'timeout' | 'lostResponse' | FakeResponse;
 
-function toFakeRequest({
+function createFakeRequest({
   method = '',
   url = '',
   params,
@@ -36,7 +36,7 @@ function toFakeRequest({
   };
 }
 
-function toAxiosResponse(
+function createAxiosResponse(
   config: InternalAxiosRequestConfig,
   { status, body }: FakeResponse,
 ): AxiosResponse {
@@ -75,7 +75,7 @@ export class FakeServer implements Server {
   constructor(private readonly faults: Faults) {}
 
   async sendRequest(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
-    const request = toFakeRequest(config);
+    const request = createFakeRequest(config);
     this.requests.push(request);
     const failure = this.onRequest?.(request);
     const delayMs = failure === 'timeout' ? Infinity : this.delayMs;
@@ -84,14 +84,14 @@ export class FakeServer implements Server {
     const networkError = new AxiosError('Network Error', AxiosError.ERR_NETWORK);
     if (this.faults.isActive('offline')) throw networkError;
     if (this.faults.isActive('serverFailure')) {
-      return toAxiosResponse(config, createErrorResponse(500, 'internal_error'));
+      return createAxiosResponse(config, createErrorResponse(500, 'internal_error'));
     }
-    if (typeof failure === 'object') return toAxiosResponse(config, failure);
+    if (typeof failure === 'object') return createAxiosResponse(config, failure);
 
     const response = this.backend.handleRequest(request);
     this.openSockets.forEach((socket) => this.sendUsage(socket));
     if (failure === 'lostResponse') throw networkError;
-    return toAxiosResponse(config, response);
+    return createAxiosResponse(config, response);
   }
 
   openSocket(socket: SocketOptions): () => void {

@@ -66,8 +66,6 @@ export class MemoryFileStorage implements FileStorage {
     this.filesByPath.delete(sourcePath);
   }
 
-  async createDirectory() {}
-
   async deleteFile(path: string) {
     this.filesByPath.delete(path);
   }

@@ -9,7 +9,6 @@ const TRANSFORMED_PACKAGES = [
   '@reduxjs',
   '@shopify/flash-list',
   'fast-check',
-  'gifted-charts-core',
   'immer',
   'nanoid',
   'pure-rand',

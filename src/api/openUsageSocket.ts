@@ -1,4 +1,5 @@
 import type { CloudUsage } from '@/domain/backup/types';
+import { parseJson } from '@/domain/parseJson';
 import type { Server } from '@/services/Server';
 
 import { type Schemas, usageSchema } from './responseSchemas';
@@ -10,14 +11,6 @@ type UsageSocketOptions = {
   onClose(): void;
 };
 
-function parseUsage(message: string): CloudUsage | null {
-  try {
-    return usageSchema.parse(JSON.parse(message));
-  } catch {
-    return null;
-  }
-}
-
 /** Reports the usage in each of the account's events. Returns a function that closes the socket. */
 export function openUsageSocket(
   server: Server,
@@ -28,7 +21,7 @@ export function openUsageSocket(
     url: `${server.baseUrl}/events/${installId}`.replace(/^http/, 'ws'),
     firstMessage: JSON.stringify(authentication),
     onMessage(message) {
-      const usage = parseUsage(message);
+      const usage = parseJson(usageSchema, message);
       if (usage) onUsage(usage);
     },
     onClose,

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 
 import { type FrameRate, selectFrameRate } from '@/domain/recording/frameRates';
 import type { CameraPosition } from '@/domain/recording/types';
-import { clampZoom, getNextZoomPreset, MIN_ZOOM } from '@/domain/recording/zoom';
+import { clampCameraZoom, getNextZoomPreset, MIN_ZOOM } from '@/domain/recording/zoom';
 import type { CameraDevice, CameraStatus } from '@/services/Camera';
 
 export type CameraPreference = { cameraPosition: CameraPosition; frameRate: FrameRate };
@@ -66,7 +66,7 @@ export function useCameraControls(
       if (nextFrameRate !== frameRate) beginReconfiguration();
       onPreferenceChange({ frameRate: nextFrameRate });
     },
-    scaleZoom: (factor) => setZoom((current) => clampZoom(current * factor, device.maxZoom)),
+    scaleZoom: (factor) => setZoom((current) => clampCameraZoom(current * factor, device.maxZoom)),
     cycleZoom: () => setZoom(getNextZoomPreset(zoom, device.maxZoom)),
     setStatus,
     setSelectedFps,

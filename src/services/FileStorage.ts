@@ -18,7 +18,6 @@ export type FileStorage = {
   /** Moves the temporary file that another service created at `sourceUri` to `path`. */
   moveFromUri(sourceUri: string, path: string): Promise<void>;
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
-  createDirectory(directoryPath: string): Promise<void>;
   /** Succeeds if the file does not exist. */
   deleteFile(path: string): Promise<void>;
 };

@@ -29,3 +29,8 @@ export function createQueryFn<Result, Arg>(
     }
   };
 }
+
+/** Returns true if an async thunk's action belongs to a mutation endpoint. */
+export function isMutationAction({ meta: { arg } }: { meta: { arg: unknown } }): boolean {
+  return typeof arg === 'object' && arg !== null && 'type' in arg && arg.type === 'mutation';
+}

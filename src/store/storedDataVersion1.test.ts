@@ -2,7 +2,7 @@ import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { listRemoteDeletions } from '@/database/backupRepository';
+import { listRemoteDeletions } from '@/database/backup/remoteDeletionRepository';
 import { createDatabase } from '@/database/Database';
 import { listMarkers } from '@/database/markerRepository';
 import { getCell } from '@/database/sheets/cellRepository';

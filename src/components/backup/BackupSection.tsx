@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { usePremiumGate } from '@/components/premium/usePremiumGate';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { useServices } from '@/hooks/useServices';
 import { useGetBackupSummaryQuery, useRetryUploadsMutation } from '@/store/backup/backupApi';
 import { selectUploadPauseReason } from '@/store/backup/pauseReasons';

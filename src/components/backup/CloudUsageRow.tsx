@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { formatBytes } from '@/domain/format/formatQuantity';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useCloudUsage } from '@/hooks/useCloudUsage';
 import { selectIsOnline } from '@/store/backup/backupSlice';
 
+import { useCloudUsage } from './useCloudUsage';
 import { ListRow } from '../ui/ListRow';
 
 export function CloudUsageRow(): ReactNode {

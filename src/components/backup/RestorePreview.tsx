@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { type RestorePlan, sumSizeBytes } from '@/domain/backup/restore';
+import { type RestorePlan } from '@/domain/backup/restore';
 import { formatBytes, formatCount } from '@/domain/format/formatQuantity';
+import { sumSizeBytes } from '@/domain/sumSizeBytes';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useGoBack } from '@/hooks/useGoBack';

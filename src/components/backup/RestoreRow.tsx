@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { countDownloads } from '@/domain/backup/restore';
 import { formatInteger } from '@/domain/format/formatQuantity';
 import { useListDownloadsQuery } from '@/store/restore/restoreApi';
 
@@ -8,7 +9,7 @@ import { ListRow } from '../ui/ListRow';
 
 export function RestoreRow(): ReactNode {
   const { data: downloads = [] } = useListDownloadsQuery();
-  const doneCount = downloads.filter(({ isDone }) => isDone).length;
+  const { doneCount } = countDownloads(downloads);
   const progress = `${formatInteger(doneCount)} of ${formatInteger(downloads.length)}`;
   return (
     <ListRow

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { countDownloads, sumSizeBytes, sumTransferredBytes } from '@/domain/backup/restore';
+import { countDownloads, sumTransferredBytes } from '@/domain/backup/restore';
 import type { Download } from '@/domain/backup/types';
 import { formatBytes, formatCount, formatInteger } from '@/domain/format/formatQuantity';
+import { sumSizeBytes } from '@/domain/sumSizeBytes';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { selectTransfer } from '@/store/backup/backupSlice';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CameraAccessFailure } from '@/hooks/useCameraAccess';
 import { useImportVideo } from '@/hooks/useImportVideo';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useServices } from '@/hooks/useServices';
 import { sizes, spacing } from '@/theme';
 
+import type { CameraAccessFailure } from './useCameraAccess';
 import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { StateMessage } from '../ui/StateMessage';

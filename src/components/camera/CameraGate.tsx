@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { useCameraAccess } from '@/hooks/useCameraAccess';
 import type { CameraDevice } from '@/services/Camera';
 
 import { CameraAccessMessage } from './CameraAccessMessage';
+import { useCameraAccess } from './useCameraAccess';
 import { LoadingState } from '../ui/LoadingState';
 import { Screen } from '../ui/Screen';
 

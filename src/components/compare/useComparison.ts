@@ -1,10 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
+import { useFramePlayer } from '@/components/player/useFramePlayer';
 import { calculateOffsetMs, type CompareClip } from '@/domain/compare/compareClip';
 import { mapPair, type Pair } from '@/domain/compare/pair';
 import { createTimeline } from '@/domain/compare/timeline';
-import { useFramePlayer } from '@/hooks/useFramePlayer';
 
 import { LockedTransport } from './LockedTransport';
 import type { FramePlayer } from '../player/FramePlayer';

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { type DecimalMark, formatTimeField } from '@/domain/csv/csvFormat';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { useCsvExport } from '@/hooks/useCsvExport';
 import { useServices } from '@/hooks/useServices';
 import { selectSettings } from '@/store/settings/settingsSlice';
 import { updateSettings } from '@/store/settings/settingsThunks';
@@ -11,6 +10,7 @@ import { useGetSheetQuery } from '@/store/sheets/sheetsApi';
 import { spacing } from '@/theme';
 
 import { CsvExportProgress } from './CsvExportProgress';
+import { useCsvExport } from './useCsvExport';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { usePremiumGate } from '@/hooks/usePremiumGate';
+import { usePremiumGate } from '@/components/premium/usePremiumGate';
 
 import { CsvExportPanel } from './CsvExportPanel';
 import { IconButton } from '../ui/IconButton';

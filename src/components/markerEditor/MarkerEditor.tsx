@@ -1,12 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import { memo, type ReactNode, useMemo, useState } from 'react';
 
+import { useFramePlayer } from '@/components/player/useFramePlayer';
 import { getNearestFrameIndex } from '@/domain/timing/frameTable';
 import { findStartMarker } from '@/domain/timing/markers';
 import { calculateFinishResults, calculateLapResults } from '@/domain/timing/results';
 import type { Marker } from '@/domain/timing/types';
 import type { FrameTable, Video } from '@/domain/video/types';
-import { useFramePlayer } from '@/hooks/useFramePlayer';
 import { useStaleSheetGuard } from '@/hooks/useStaleSheetGuard';
 import { useTimingActivity } from '@/hooks/useTimingActivity';
 

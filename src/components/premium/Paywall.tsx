@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PremiumFeature } from '@/domain/entitlement/access';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { useProducts } from '@/hooks/useProducts';
 import { showToast } from '@/store/toastSlice';
 
 import { BILLING_MESSAGES } from './billingMessages';
@@ -11,6 +10,7 @@ import { PremiumFeatureList } from './PremiumFeatureList';
 import { PremiumLayout } from './PremiumLayout';
 import { ProductsFailure } from './ProductsFailure';
 import { PurchaseForm } from './PurchaseForm';
+import { useProducts } from './useProducts';
 import { AppText } from '../ui/AppText';
 import { LoadingState } from '../ui/LoadingState';
 

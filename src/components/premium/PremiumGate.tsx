@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { AccessRequest } from '@/domain/entitlement/access';
-import { useHasAccess } from '@/hooks/useHasAccess';
 
 import { Paywall } from './Paywall';
+import { useHasAccess } from './useHasAccess';
 
 /** Shows the purchase screen instead of `children` until the user has access. */
 export function PremiumGate({

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { clamp } from '@/domain/clamp';
 import {
   type ColumnFrame,
   type ColumnFrames,
@@ -41,7 +42,7 @@ export function useGridViewport(
   selection: EditTarget | null,
 ): GridViewport {
   const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
-  const columnScale = Math.min(MAX_FONT_SCALE, Math.max(1, fontScale));
+  const columnScale = clamp(fontScale, 1, MAX_FONT_SCALE);
   const frames = useMemo(
     () => createColumnFrames(columns, { isFirstColumnPinned, fontScale: columnScale, windowWidth }),
     [columns, isFirstColumnPinned, columnScale, windowWidth],

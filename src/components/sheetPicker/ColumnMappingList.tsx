@@ -5,9 +5,9 @@ import { createFieldColumn, findLapNumber, listFields } from '@/domain/results/f
 import { canSkipField } from '@/domain/results/mapping';
 import type { ColumnMapping, FieldValues, ResultField } from '@/domain/results/types';
 import type { Column } from '@/domain/sheets/types';
-import { useColumnTargetMenu } from '@/hooks/useColumnTargetMenu';
 import { colors, spacing } from '@/theme';
 
+import { useColumnTargetMenu } from './useColumnTargetMenu';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
 import { ListGroup } from '../ui/ListGroup';

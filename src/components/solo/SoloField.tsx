@@ -1,6 +1,7 @@
 import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useHasAccess } from '@/components/premium/useHasAccess';
 import { MAX_FREE_SOLO_CLIP_COUNT } from '@/domain/entitlement/access';
 import { formatDuration } from '@/domain/format/formatTime';
 import { formatApproximateDuration } from '@/domain/recording/formatApproximateDuration';
@@ -10,7 +11,6 @@ import {
   type SoloFieldName,
   stepSoloField,
 } from '@/domain/solo/soloFields';
-import { useHasAccess } from '@/hooks/useHasAccess';
 import { colors, fontFamilies, radii, sizes, spacing } from '@/theme';
 
 import { AppText } from '../ui/AppText';

@@ -2,12 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { useHasAccess } from '@/components/premium/useHasAccess';
 import type { FrameRate } from '@/domain/recording/frameRates';
 import { getStorageLevel } from '@/domain/recording/storage';
 import type { SoloFieldName } from '@/domain/solo/soloFields';
 import { createSoloPlan } from '@/domain/solo/soloPlan';
 import type { SoloSettings } from '@/domain/solo/soloSettings';
-import { useHasAccess } from '@/hooks/useHasAccess';
 import { colors, sizes, spacing } from '@/theme';
 
 import { SoloField } from './SoloField';

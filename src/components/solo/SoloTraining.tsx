@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { usePremiumGate } from '@/components/premium/usePremiumGate';
 import { createSoloPlan } from '@/domain/solo/soloPlan';
 import type { SoloSettings } from '@/domain/solo/soloSettings';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useCameraControls } from '@/hooks/useCameraControls';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useFreeBytes } from '@/hooks/useFreeBytes';
-import { usePremiumGate } from '@/hooks/usePremiumGate';
-import { useSoloSession } from '@/hooks/useSoloSession';
 import type { CameraDevice } from '@/services/Camera';
 import { selectSettings } from '@/store/settings/settingsSlice';
 import { updateSettings } from '@/store/settings/settingsThunks';
@@ -16,6 +15,7 @@ import { SoloCameraControls } from './SoloCameraControls';
 import { SoloLayout } from './SoloLayout';
 import { SoloSessionView } from './SoloSessionView';
 import { SoloSetupForm } from './SoloSetupForm';
+import { useSoloSession } from './useSoloSession';
 import { CameraNotice } from '../camera/CameraNotice';
 import { CameraView } from '../camera/CameraView';
 

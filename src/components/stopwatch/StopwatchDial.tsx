@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { formatTime } from '@/domain/format/formatTime';
 import { calculateLapProgress, sumDurations } from '@/domain/stopwatch/laps';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useElapsedTime } from '@/hooks/useElapsedTime';
 
+import { useElapsedTime } from './useElapsedTime';
 import { AppText } from '../ui/AppText';
 import { ProgressRing } from '../ui/ProgressRing';
 

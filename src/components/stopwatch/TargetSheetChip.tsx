@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useTargetSheet } from '@/hooks/useTargetSheet';
-
+import { useTargetSheet } from './useTargetSheet';
 import { Chip } from '../ui/Chip';
 
 export function TargetSheetChip(): ReactNode {

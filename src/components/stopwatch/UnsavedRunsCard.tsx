@@ -6,10 +6,10 @@ import type { ConflictResolution } from '@/domain/results/types';
 import type { Run } from '@/domain/stopwatch/stopwatchState';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { useTargetSheet } from '@/hooks/useTargetSheet';
 import { saveUnsavedRuns } from '@/store/stopwatch/saveUnsavedRuns';
 import { colors, radii, spacing } from '@/theme';
 
+import { useTargetSheet } from './useTargetSheet';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';

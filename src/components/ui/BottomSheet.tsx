@@ -5,12 +5,12 @@ import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '@/hooks/useBackButton';
-import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 import { colors, durationsMs, radii, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ignoreRetargetedTaps } from './retargetedTaps';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 /** The height of the header, one text field and the footer. */
 const MIN_FULL_PANEL_HEIGHT = 260;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { formatBytes, formatCount } from '@/domain/format/formatQuantity';
+import { sumSizeBytes } from '@/domain/sumSizeBytes';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useDeleteDamagedClipsMutation, useListDamagedClipsQuery } from '@/store/videos/videosApi';
@@ -13,7 +14,7 @@ export function DamagedClipsNotice(): ReactNode {
   const [deleteDamagedClips] = useDeleteDamagedClipsMutation();
   const dialogs = useDialogs();
   const countText = formatCount(clips.length, 'interrupted recording');
-  const sizeText = formatBytes(clips.reduce((sum, clip) => sum + clip.sizeBytes, 0));
+  const sizeText = formatBytes(sumSizeBytes(clips));
 
   const [confirmDeletion] = useExclusiveAction(async () => {
     const isConfirmed = await dialogs.showConfirmation({

@@ -31,7 +31,7 @@ function formatDetails(video: VideoSummary): string {
   return video.soloSessionId === null ? details : `${details} · Solo`;
 }
 
-function formatResult({ winningTimeMs, hasStart }: VideoSummary): string {
+function describeResult({ winningTimeMs, hasStart }: VideoSummary): string {
   if (winningTimeMs !== null) return formatTime(winningTimeMs);
   return hasStart ? 'Add a finish' : 'Set the start';
 }
@@ -46,7 +46,7 @@ export const VideoCard = memo(function VideoCard({
   const [badgeWidth, setBadgeWidth] = useState(0);
   const isTimed = video.winningTimeMs !== null;
   const details = formatDetails(video);
-  const result = formatResult(video);
+  const result = describeResult(video);
   const marks = video.markerCount === 0 ? 'No marks' : formatCount(video.markerCount, 'mark');
 
   // A screen reader cannot reach a button inside another, so the controls are siblings of the card.

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePremiumGate } from '@/hooks/usePremiumGate';
+import { usePremiumGate } from '@/components/premium/usePremiumGate';
 import { spacing } from '@/theme';
 
 import { Chip } from '../ui/Chip';

@@ -8,8 +8,8 @@ import type {
   WindowKeys,
 } from '@/domain/sheets/types';
 
-import type { Session } from '../Database';
 import { createKeySubquery, selectJson } from './jsonQueries';
+import type { Session } from '../Database';
 
 /** Naming the rows turns a scan of the whole sheet into one primary key lookup per row. */
 function matchColumnCells(sheetId: string, columnKey: number): SQL {
@@ -53,28 +53,6 @@ export function listColumnCells(
   columnKey: number,
 ): Promise<Cell[]> {
   return selectCells(session, matchColumnCells(sheetId, columnKey));
-}
-
-/**
- * Returns one value per row, in the order of listRowKeys. A blank cell yields an empty string, and
- * so does a cell that was entered as another type than the column's.
- */
-export function listColumnValues(
-  session: Session,
-  sheetId: string,
-  columnKey: number,
-): Promise<string[]> {
-  return selectJson(
-    session,
-    sql`SELECT json_group_array(coalesce(value, '')) FROM (
-          SELECT cells.value FROM sheet_rows
-          LEFT JOIN cells
-            ON cells.sheet_id = ${sheetId} AND row = sheet_rows.key AND col = ${columnKey}
-            AND (cells.type IS NULL OR cells.type = (
-              SELECT type FROM sheet_columns WHERE sheet_id = ${sheetId} AND key = ${columnKey}))
-          WHERE sheet_rows.sheet_id = ${sheetId}
-          ORDER BY sheet_rows."index")`,
-  );
 }
 
 export function listCommentedColumnKeys(session: Session, sheetId: string): Promise<number[]> {

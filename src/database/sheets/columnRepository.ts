@@ -1,14 +1,15 @@
-import { and, count, eq, gte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, type SQL, sql } from 'drizzle-orm';
 
+import { clamp } from '@/domain/clamp';
 import { createColumn } from '@/domain/sheets/columns';
 import { MissingTargetError } from '@/domain/sheets/errors';
 import { assertColumnCount } from '@/domain/sheets/limits';
 import type { Column, ColumnChanges, ColumnDefinition } from '@/domain/sheets/types';
 
-import type { Session } from '../Database';
 import { allocateKeys } from './allocateKeys';
 import { deleteColumnCells } from './cellRepository';
 import { selectJson } from './jsonQueries';
+import type { Session } from '../Database';
 import { sheetColumns } from '../schema/sheets';
 
 function matchColumn(sheetId: string, columnKey: number): SQL {
@@ -41,11 +42,7 @@ export async function getColumn(
 }
 
 export async function countColumns(session: Session, sheetId: string): Promise<number> {
-  const [{ columnCount }] = await session
-    .select({ columnCount: count() })
-    .from(sheetColumns)
-    .where(eq(sheetColumns.sheetId, sheetId));
-  return columnCount;
+  return session.$count(sheetColumns, eq(sheetColumns.sheetId, sheetId));
 }
 
 async function shiftColumns(
@@ -72,7 +69,7 @@ export async function insertColumns(
 ): Promise<Column[]> {
   const columnCount = await countColumns(session, sheetId);
   assertColumnCount(columnCount + columns.length);
-  const firstIndex = Math.max(0, Math.min(index, columnCount));
+  const firstIndex = clamp(index, 0, columnCount);
   const storedColumns = columns.map((column, offset) =>
     createColumn(column, column.key, firstIndex + offset),
   );

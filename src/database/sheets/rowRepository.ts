@@ -1,13 +1,14 @@
-import { and, count, eq, gte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, type SQL, sql } from 'drizzle-orm';
 
+import { clamp } from '@/domain/clamp';
 import { MissingTargetError } from '@/domain/sheets/errors';
 import { assertRowCount } from '@/domain/sheets/limits';
 import type { CellValueUpdate, SheetRow } from '@/domain/sheets/types';
 
-import type { Session } from '../Database';
 import { allocateKeys } from './allocateKeys';
 import { writeCellValues } from './cellRepository';
 import { selectJson } from './jsonQueries';
+import type { Session } from '../Database';
 import { sheetRows } from '../schema/sheets';
 
 export type NewRow = { markerId?: string | null; cells: readonly Omit<CellValueUpdate, 'row'>[] };
@@ -17,11 +18,7 @@ function matchRow(sheetId: string, rowKey: number): SQL | undefined {
 }
 
 export async function countRows(session: Session, sheetId: string): Promise<number> {
-  const [{ rowCount }] = await session
-    .select({ rowCount: count() })
-    .from(sheetRows)
-    .where(eq(sheetRows.sheetId, sheetId));
-  return rowCount;
+  return session.$count(sheetRows, eq(sheetRows.sheetId, sheetId));
 }
 
 /** Returns the keys in display order. */
@@ -90,7 +87,7 @@ async function shiftRows(
 export async function insertRow(session: Session, sheetId: string, row: SheetRow): Promise<void> {
   const rowCount = await countRows(session, sheetId);
   assertRowCount(rowCount + 1);
-  const index = Math.max(0, Math.min(row.index, rowCount));
+  const index = clamp(row.index, 0, rowCount);
   await shiftRows(session, sheetId, index, 1);
   await session.insert(sheetRows).values({ ...row, sheetId, index });
 }

@@ -1,5 +1,7 @@
 import { z } from 'zod/mini';
 
+import { parseJson } from '../parseJson';
+
 const credentialsSchema = z.object({ installId: z.string(), secret: z.string() });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
@@ -35,11 +37,7 @@ export function createIdentity(current: Credentials, hasLostSecret: boolean): Id
 
 /** Returns null if `json` is absent or invalid. */
 export function parseIdentity(json: string | null): Identity | null {
-  try {
-    return identitySchema.parse(JSON.parse(json ?? 'null'));
-  } catch {
-    return null;
-  }
+  return parseJson(identitySchema, json);
 }
 
 function omitAccount(accounts: Credentials[], { installId }: Credentials): Credentials[] {

@@ -18,10 +18,6 @@ export function listVideoIds(backups: readonly RemoteBackup[]): string[] {
   return backups.map(({ videoId }) => videoId);
 }
 
-export function sumSizeBytes(backups: readonly RemoteBackup[]): number {
-  return backups.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
-}
-
 /** A restore leaves the same reserve free as a recording does. */
 export function calculateShortfallBytes(requiredBytes: number, freeBytes: number): number {
   return Math.max(0, requiredBytes - calculateRecordableBytes(freeBytes));

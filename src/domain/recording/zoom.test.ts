@@ -1,4 +1,4 @@
-import { clampZoom, getNextZoomPreset } from './zoom';
+import { clampCameraZoom, getNextZoomPreset } from './zoom';
 
 it.each([
   [0.5, 10, 1],
@@ -6,7 +6,7 @@ it.each([
   [50, 120, 8],
   [2, 0, 1],
 ])('clamps zoom %d with deviceMaxZoom %d to %d', (zoom, deviceMaxZoom, expected) => {
-  expect(clampZoom(zoom, deviceMaxZoom)).toBe(expected);
+  expect(clampCameraZoom(zoom, deviceMaxZoom)).toBe(expected);
 });
 
 it.each([

@@ -3,7 +3,7 @@ export const MIN_ZOOM = 1;
 const MAX_ZOOM = 8;
 const ZOOM_PRESETS = [2, 4];
 
-export function clampZoom(zoom: number, deviceMaxZoom: number): number {
+export function clampCameraZoom(zoom: number, deviceMaxZoom: number): number {
   return Math.max(MIN_ZOOM, Math.min(zoom, deviceMaxZoom, MAX_ZOOM));
 }
 

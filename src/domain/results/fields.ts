@@ -18,7 +18,7 @@ const FIELDS_BEFORE_LAPS = [
 const FIELDS_AFTER_LAPS = ['moreLaps', 'lastLap'] as const;
 
 /** Leaves a column for every other field, so that any result fits a new sheet. */
-export const MAX_LAP_COLUMN_COUNT =
+const MAX_LAP_COLUMN_COUNT =
   MAX_COLUMN_COUNT - FIELDS_BEFORE_LAPS.length - FIELDS_AFTER_LAPS.length;
 
 /** Returns N for the field `lapN`, and null for any other field. */

@@ -1,4 +1,5 @@
 import type { Result } from './types';
+import { groupBy } from '../groupBy';
 import { getSortedMarkers } from '../timing/markers';
 import { calculateFinishResults, calculateLapResults, type LapResult } from '../timing/results';
 import type { Marker } from '../timing/types';
@@ -57,12 +58,7 @@ export function countUnassignedLaps(source: VideoResultSource): number {
 
 /** Returns one result per finish, in time order. */
 export function createVideoResults(source: VideoResultSource): Result[] {
-  const lapsByFinishId = new Map<string | null, LapResult[]>();
-  for (const lap of listMarkedLaps(source)) {
-    const laps = lapsByFinishId.get(lap.finishId) ?? [];
-    laps.push(lap);
-    lapsByFinishId.set(lap.finishId, laps);
-  }
+  const lapsByFinishId = groupBy(listMarkedLaps(source), (lap) => lap.finishId);
 
   return calculateFinishResults(source.markers, source.slowMotionFactor).map((finish) => {
     const laps = lapsByFinishId.get(finish.marker.id) ?? [];

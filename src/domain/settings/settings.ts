@@ -1,5 +1,6 @@
 import { z } from 'zod/mini';
 
+import { parseJson } from '../parseJson';
 import { DEFAULT_FRAME_RATE, FRAME_RATES } from '../recording/frameRates';
 import { DEFAULT_SOLO_SETTINGS, soloSettingsSchema } from '../solo/soloSettings';
 
@@ -17,9 +18,5 @@ export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
 
 /** Parses stored settings. Returns the defaults if `json` is absent or not a JSON object. */
 export function parseSettings(json: string | null): Settings {
-  try {
-    return settingsSchema.parse(JSON.parse(json ?? '{}'));
-  } catch {
-    return DEFAULT_SETTINGS;
-  }
+  return parseJson(settingsSchema, json) ?? DEFAULT_SETTINGS;
 }

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { UserFacingError } from '../errors';
 import { formatInteger } from '../format/formatQuantity';
 
@@ -35,5 +36,5 @@ export function assertCellTextLength(text: string): void {
 }
 
 export function clampColumnWidth(width: number): number {
-  return Math.min(MAX_COLUMN_WIDTH, Math.max(MIN_COLUMN_WIDTH, Math.round(width)));
+  return clamp(Math.round(width), MIN_COLUMN_WIDTH, MAX_COLUMN_WIDTH);
 }

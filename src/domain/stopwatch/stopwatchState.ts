@@ -1,5 +1,7 @@
 import { z } from 'zod/mini';
 
+import { parseJson } from '../parseJson';
+
 export const MANUAL_LOG_NAME = 'Manual log';
 
 const runNamesSchema = z.object({ label: z.string(), event: z.string() });
@@ -57,9 +59,5 @@ export const INITIAL_STOPWATCH_STATE: StopwatchState = {
 
 /** Parses the stored state. Returns the initial state if `json` is absent or invalid. */
 export function parseStopwatchState(json: string | null): StopwatchState {
-  try {
-    return stopwatchStateSchema.parse(JSON.parse(json ?? ''));
-  } catch {
-    return INITIAL_STOPWATCH_STATE;
-  }
+  return parseJson(stopwatchStateSchema, json) ?? INITIAL_STOPWATCH_STATE;
 }

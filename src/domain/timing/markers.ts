@@ -1,8 +1,8 @@
-import { UserFacingError } from '../errors';
 import type { Marker, MarkerChange, MarkerKind } from './types';
+import { UserFacingError } from '../errors';
 import { formatInteger } from '../format/formatQuantity';
 
-export const MAX_MARKER_COUNT = 2000;
+const MAX_MARKER_COUNT = 2000;
 export const START_REQUIRED_MESSAGE = 'Set the start first';
 
 export function findStartMarker(markers: readonly Marker[]): Marker | null {

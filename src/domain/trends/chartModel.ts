@@ -1,7 +1,7 @@
 import { createDateTicks, createRunTicks, createTimeTicks, getEpochDay, type Tick } from './axes';
 import { createScale, getExtent, type Interval } from './scale';
-import { groupPoints } from './trendPoints';
 import type { TrendPoint } from './types';
+import { groupBy } from '../groupBy';
 
 export type ChartModel = {
   /** With fewer than two distinct dates, the x axis counts each athlete's runs instead. */
@@ -23,7 +23,7 @@ export type ChartLayout = {
 };
 
 function createDateEntries(points: readonly TrendPoint[]): ChartModel['entries'] {
-  return [...groupPoints(points, (point) => point.date)].flatMap(([date, datePoints]) => {
+  return [...groupBy(points, (point) => point.date)].flatMap(([date, datePoints]) => {
     if (date === null) return [];
     const xValue = getEpochDay(date);
     return datePoints.map((point) => ({ point, xValue }));

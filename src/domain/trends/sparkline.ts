@@ -1,5 +1,5 @@
-import { groupPoints } from './trendPoints';
 import type { TrendPoint } from './types';
+import { groupBy } from '../groupBy';
 
 const MAX_TIME_COUNT = 10;
 
@@ -10,7 +10,7 @@ export type Sparkline = { athlete: string; event: string; timesMs: number[] };
  * that has at least two. `points` must be in chronological order.
  */
 export function findSparkline(points: readonly TrendPoint[]): Sparkline | null {
-  const groups = groupPoints(
+  const groups = groupBy(
     [...points].reverse(),
     ({ athlete, event, source }) => `${athlete}\n${event}\n${source}`,
   );

@@ -1,5 +1,5 @@
-import { groupPoints } from './trendPoints';
 import type { TrendPoint } from './types';
+import { groupBy } from '../groupBy';
 
 export type TrendSummary = {
   best: TrendPoint;
@@ -14,7 +14,7 @@ export type TrendSummary = {
 export type RankedPoint = { point: TrendPoint; rank: number; gapToBestMs: number };
 
 /** Returns the first of the fastest points. `points` must not be empty. */
-export function getBestPoint(points: readonly TrendPoint[]): TrendPoint {
+function getBestPoint(points: readonly TrendPoint[]): TrendPoint {
   return points.reduce((best, point) => (point.timeMs < best.timeMs ? point : best));
 }
 
@@ -48,13 +48,13 @@ export function rankPoints(points: readonly TrendPoint[]): RankedPoint[] {
 
 /** Returns each athlete's best point, from the fastest. */
 export function rankAthletes(points: readonly TrendPoint[]): RankedPoint[] {
-  const groups = groupPoints(points, (point) => point.athlete);
+  const groups = groupBy(points, (point) => point.athlete);
   return rankPoints([...groups.values()].map(getBestPoint));
 }
 
 /** Returns the fastest point of each event, and every point that ties with it. */
 export function listEventBests(points: readonly TrendPoint[]): TrendPoint[] {
-  return [...groupPoints(points, (point) => point.event).values()].flatMap((eventPoints) => {
+  return [...groupBy(points, (point) => point.event).values()].flatMap((eventPoints) => {
     const bestTimeMs = getBestPoint(eventPoints).timeMs;
     return eventPoints.filter((point) => point.timeMs === bestTimeMs);
   });

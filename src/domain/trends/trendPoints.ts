@@ -1,5 +1,5 @@
-import { getNameKey, normalizeName } from '../names';
 import type { TimeSource, TrendPoint, TrendRow } from './types';
+import { getNameKey, normalizeName } from '../names';
 import { readIsoDate } from '../sheets/values/parseDate';
 import { readTimeMs } from '../sheets/values/parseTime';
 
@@ -65,19 +65,4 @@ export function sortChronologically(points: readonly TrendPoint[]): TrendPoint[]
     if (a.date === b.date) return a.date === null ? 0 : a.row - b.row;
     return (a.date ?? '') < (b.date ?? '') ? -1 : 1;
   });
-}
-
-/** Keeps the order of `points` within each group. Groups are in order of their first point. */
-export function groupPoints<Key>(
-  points: readonly TrendPoint[],
-  getKey: (point: TrendPoint) => Key,
-): Map<Key, TrendPoint[]> {
-  const groups = new Map<Key, TrendPoint[]>();
-  for (const point of points) {
-    const key = getKey(point);
-    const group = groups.get(key);
-    if (group) group.push(point);
-    else groups.set(key, [point]);
-  }
-  return groups;
 }

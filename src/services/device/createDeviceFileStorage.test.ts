@@ -22,7 +22,7 @@ it('reads a range across appended bytes', async () => {
 });
 
 it('lists files by storage path and omits subdirectories', async () => {
-  await files.createDirectory('media/clips/nested');
+  new Directory(Paths.document, 'media/clips/nested').create();
 
   expect(await files.listFiles('media/clips')).toMatchObject([{ path: PATH, sizeBytes: 3 }]);
 });

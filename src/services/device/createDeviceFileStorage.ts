@@ -53,12 +53,6 @@ export function createDeviceFileStorage(): FileStorage {
     async moveFile(sourcePath, destinationPath) {
       await getFile(sourcePath).move(prepareDestination(destinationPath), { overwrite: true });
     },
-    async createDirectory(directoryPath) {
-      new Directory(Paths.document, directoryPath).create({
-        intermediates: true,
-        idempotent: true,
-      });
-    },
     async deleteFile(path) {
       const file = getFile(path);
       if (file.exists) file.delete();

@@ -7,16 +7,16 @@ import {
 
 import type { Network, NetworkStatus } from '../Network';
 
-function toNetworkStatus({ isConnected, type }: NetworkState): NetworkStatus {
+function getNetworkStatus({ isConnected, type }: NetworkState): NetworkStatus {
   if (!isConnected) return 'offline';
   return type === NetworkStateType.WIFI || type === NetworkStateType.ETHERNET ? 'wifi' : 'cellular';
 }
 
 export function createDeviceNetwork(): Network {
   return {
-    getStatus: async () => toNetworkStatus(await getNetworkStateAsync()),
+    getStatus: async () => getNetworkStatus(await getNetworkStateAsync()),
     subscribe(listener) {
-      const subscription = addNetworkStateListener((state) => listener(toNetworkStatus(state)));
+      const subscription = addNetworkStateListener((state) => listener(getNetworkStatus(state)));
       return () => subscription.remove();
     },
   };

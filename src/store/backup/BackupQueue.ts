@@ -1,18 +1,18 @@
 import { AccountClient } from '@/api/AccountClient';
 import type { Credentials } from '@/domain/backup/identity';
 
-import type { EndpointContext } from '../databaseApi';
-import { loadIdentity } from '../identity/identityThunks';
-import type { AppThunk, StoreContext } from '../types';
 import { Backoff } from './Backoff';
 import { selectIsOnline } from './backupSlice';
-import { refreshDeviceConditions } from './pauseReasons';
 import { enqueueNewVideos, scheduleBackgroundTask } from './prepareQueue';
 import { ACCOUNT_CHECKS, type QueueContext } from './QueueContext';
 import { reconcileAccounts } from './reconcileAccounts';
+import { refreshDeviceConditions } from './refreshDeviceConditions';
 import { runRemoteDeletions } from './runRemoteDeletions';
 import { findNextTransfer, runTransfer } from './runTransfer';
 import { SerialWorker } from './SerialWorker';
+import type { EndpointContext } from '../databaseApi';
+import { loadIdentity } from '../identity/identityThunks';
+import type { AppThunk, StoreContext } from '../types';
 
 /**
  * Performs the deletions, downloads and uploads that the database and the identity list, one

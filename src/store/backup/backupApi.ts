@@ -1,7 +1,7 @@
-import { changeBackupState, getBackupSummary } from '@/database/uploadRepository';
+import { changeBackupState, getBackupSummary } from '@/database/backup/uploadRepository';
 
-import { createQueryFn, databaseApi } from '../databaseApi';
 import { getBackupQueue } from './BackupQueue';
+import { createQueryFn, databaseApi } from '../databaseApi';
 
 export const backupApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({

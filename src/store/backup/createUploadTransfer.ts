@@ -1,12 +1,12 @@
 import { serializeMetadata } from '@/api/backupMetadata';
-import { listMarkers } from '@/database/markerRepository';
 import {
   changeBackupState,
   markClipStored,
   markMetadataSent,
   markUploadFailed,
   type Upload,
-} from '@/database/uploadRepository';
+} from '@/database/backup/uploadRepository';
+import { listMarkers } from '@/database/markerRepository';
 import { findVideo, getVideo } from '@/database/videoRepository';
 import { TransferError } from '@/domain/backup/transfer';
 import type { Video } from '@/domain/video/types';

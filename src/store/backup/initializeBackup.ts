@@ -1,15 +1,12 @@
 import { isFulfilled, type UnknownAction } from '@reduxjs/toolkit';
 
-import { addAppListener } from '../addAppListener';
-import { databaseApi } from '../databaseApi';
-import type { AppThunk, RootState } from '../types';
 import { getBackupQueue } from './BackupQueue';
 import { selectIsInForeground } from './backupSlice';
-import {
-  refreshDeviceConditions,
-  selectDownloadPauseReason,
-  selectUploadPauseReason,
-} from './pauseReasons';
+import { selectDownloadPauseReason, selectUploadPauseReason } from './pauseReasons';
+import { refreshDeviceConditions } from './refreshDeviceConditions';
+import { addAppListener } from '../addAppListener';
+import { databaseApi, isMutationAction } from '../databaseApi';
+import type { AppThunk, RootState } from '../types';
 import { videosApi } from '../videos/videosApi';
 
 const CONDITION_SELECTORS = [
@@ -20,7 +17,7 @@ const CONDITION_SELECTORS = [
 
 function isDatabaseWrite(action: UnknownAction): boolean {
   if (databaseApi.util.invalidateTags.match(action)) return true;
-  return isFulfilled(action) && (action.meta.arg as { type?: string }).type === 'mutation';
+  return isFulfilled(action) && isMutationAction(action);
 }
 
 function canAddWork(action: UnknownAction, state: RootState): boolean {

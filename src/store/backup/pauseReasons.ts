@@ -3,8 +3,7 @@ import type { PauseReason } from '@/domain/backup/transfer';
 import { selectIsTimingActive } from '../activitySlice';
 import { selectHasAccess } from '../entitlement/entitlementSlice';
 import { selectIsStopwatchRunning } from '../stopwatch/stopwatchSlice';
-import type { AppThunk, RootState } from '../types';
-import { setDeviceConditions } from './backupSlice';
+import type { RootState } from '../types';
 
 export function selectDownloadPauseReason(state: RootState): PauseReason | null {
   const { networkStatus, isInForeground } = state.backup;
@@ -19,12 +18,4 @@ export function selectUploadPauseReason(state: RootState): PauseReason | null {
   if (!state.settings.isBackupEnabled) return 'disabled';
   if (!selectHasAccess(state, { feature: 'backup' })) return 'premium';
   return selectDownloadPauseReason(state);
-}
-
-/** Reads the conditions that the selectors use. Their change events can be missed while suspended. */
-export function refreshDeviceConditions(): AppThunk {
-  return async (dispatch, _getState, { services: { appLifecycle, network } }) => {
-    const networkStatus = await network.getStatus().catch(() => 'offline' as const);
-    dispatch(setDeviceConditions({ networkStatus, isInForeground: appLifecycle.isInForeground() }));
-  };
 }

@@ -1,6 +1,6 @@
-import { listRemoteDeletions } from '@/database/backupRepository';
-import { findNextDownload } from '@/database/downloadRepository';
-import { changeBackupState } from '@/database/uploadRepository';
+import { findNextDownload } from '@/database/backup/downloadRepository';
+import { listRemoteDeletions } from '@/database/backup/remoteDeletionRepository';
+import { changeBackupState } from '@/database/backup/uploadRepository';
 
 import { invalidateVideos } from './invalidateVideos';
 import type { QueueContext } from './QueueContext';

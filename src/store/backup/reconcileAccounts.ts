@@ -1,6 +1,6 @@
 import type { AccountClient } from '@/api/AccountClient';
 import { ignoreUnknownAccount } from '@/api/ApiError';
-import { getBackupSummary, requeueUnstoredVideos } from '@/database/uploadRepository';
+import { getBackupSummary, requeueUnstoredVideos } from '@/database/backup/uploadRepository';
 import { listVideoIds } from '@/domain/backup/restore';
 
 import { setUsage } from './backupSlice';

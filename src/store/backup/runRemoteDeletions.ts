@@ -1,5 +1,8 @@
 import { ignoreUnknownAccount } from '@/api/ApiError';
-import { listRemoteDeletions, removeRemoteDeletions } from '@/database/backupRepository';
+import {
+  listRemoteDeletions,
+  removeRemoteDeletions,
+} from '@/database/backup/remoteDeletionRepository';
 import { type Credentials, listLiveAccounts, removeAccount } from '@/domain/backup/identity';
 
 import type { QueueContext } from './QueueContext';

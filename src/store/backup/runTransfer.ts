@@ -1,5 +1,5 @@
-import { findNextDownload } from '@/database/downloadRepository';
-import { findNextUpload } from '@/database/uploadRepository';
+import { findNextDownload } from '@/database/backup/downloadRepository';
+import { findNextUpload } from '@/database/backup/uploadRepository';
 import { CHUNK_SIZE_BYTES, isRetryable, MAX_RETRY_COUNT } from '@/domain/backup/transfer';
 
 import type { Backoff } from './Backoff';
@@ -7,12 +7,9 @@ import { setTransfer } from './backupSlice';
 import { createUploadTransfer } from './createUploadTransfer';
 import { getFailureReason } from './getFailureReason';
 import { invalidateVideos } from './invalidateVideos';
-import {
-  refreshDeviceConditions,
-  selectDownloadPauseReason,
-  selectUploadPauseReason,
-} from './pauseReasons';
+import { selectDownloadPauseReason, selectUploadPauseReason } from './pauseReasons';
 import type { QueueContext } from './QueueContext';
+import { refreshDeviceConditions } from './refreshDeviceConditions';
 import type { RunChunkLoop, Transfer } from './Transfer';
 import { createDownloadTransfer } from '../restore/createDownloadTransfer';
 

@@ -1,5 +1,5 @@
 import { CHUNK_TIMEOUT_MS } from '@/api/AccountClient';
-import { getBackupSummary } from '@/database/uploadRepository';
+import { getBackupSummary } from '@/database/backup/uploadRepository';
 import { createErrorResponse } from '@dev/fakes/FakeBackend';
 import { addTestVideo } from '@dev/testing/addTestVideo';
 import {

@@ -1,9 +1,9 @@
-import { getBackupSummary, requeueUnstoredVideos } from '@/database/uploadRepository';
+import { getBackupSummary, requeueUnstoredVideos } from '@/database/backup/uploadRepository';
 import { createIdentity, type Identity, parseIdentity } from '@/domain/backup/identity';
 
+import { createCredentials } from './credentials';
 import { selectIdentity, setIdentity } from '../backup/backupSlice';
 import type { AppThunk } from '../types';
-import { createCredentials } from './credentials';
 
 /** In the secure storage. */
 export const IDENTITY_STORAGE_KEY = 'identity';

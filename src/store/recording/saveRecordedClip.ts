@@ -3,8 +3,8 @@ import { insertResultDate } from '@/database/results/videoResultRepository';
 import { InvalidClipError, type InvalidClipReason } from '@/domain/video/InvalidClipError';
 import type { Video } from '@/domain/video/types';
 
-import type { AppThunk } from '../types';
 import type { RecordedClip } from './startClipRecording';
+import type { AppThunk } from '../types';
 import { saveClip, type SaveClipOptions } from '../videos/saveClip';
 
 const REASONS_WITHOUT_FOOTAGE: InvalidClipReason[] = ['empty', 'tooShort'];
@@ -12,7 +12,7 @@ const REASONS_WITHOUT_FOOTAGE: InvalidClipReason[] = ['empty', 'tooShort'];
 /** Adds `clip` to the library. After a failure its file is kept, unless it holds no footage. */
 export function saveRecordedClip(
   { videoId, path, createdAt }: RecordedClip,
-  options?: Pick<SaveClipOptions, 'title' | 'soloSessionId' | 'writeRelatedRows'>,
+  options?: Pick<SaveClipOptions, 'title' | 'writeRelatedRows'>,
 ): AppThunk<Promise<Video>> {
   async function writeRelatedRows(session: Session, video: Video): Promise<void> {
     await insertResultDate(session, video);

@@ -1,5 +1,5 @@
 import { hasErrorCode } from '@/api/ApiError';
-import { hasDownload, updateDownload } from '@/database/downloadRepository';
+import { hasDownload, updateDownload } from '@/database/backup/downloadRepository';
 import { calculateShortfallBytes } from '@/domain/backup/restore';
 import { TransferError } from '@/domain/backup/transfer';
 import type { RemoteBackup } from '@/domain/backup/types';

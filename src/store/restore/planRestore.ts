@@ -5,16 +5,16 @@ import {
   calculateShortfallBytes,
   type RestorePlan,
   sortNewestFirst,
-  sumSizeBytes,
 } from '@/domain/backup/restore';
 import type { RemoteBackup } from '@/domain/backup/types';
 import { UserFacingError } from '@/domain/errors';
+import { sumSizeBytes } from '@/domain/sumSizeBytes';
 
+import { hasLocalClip } from './hasLocalClip';
 import { getBackupQueue } from '../backup/BackupQueue';
 import { deriveCredentials } from '../identity/credentials';
 import { loadIdentity } from '../identity/identityThunks';
 import type { AppThunk } from '../types';
-import { hasLocalClip } from './hasLocalClip';
 
 const NO_BACKUP_MESSAGE =
   'There is no backup for this code. It was deleted, or cloud backup was never turned on.';

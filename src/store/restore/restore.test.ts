@@ -1,4 +1,4 @@
-import { listDownloads } from '@/database/downloadRepository';
+import { listDownloads } from '@/database/backup/downloadRepository';
 import { listMarkers } from '@/database/markerRepository';
 import { listVideoSummaries } from '@/database/videoRepository';
 import { DOWNLOAD_DIRECTORY } from '@/domain/video/clipPaths';

@@ -1,15 +1,15 @@
-import { removeRemoteDeletions } from '@/database/backupRepository';
-import type { Session } from '@/database/Database';
 import {
   listDownloads,
   replaceDownloads,
   requeueFailedDownloads,
-} from '@/database/downloadRepository';
+} from '@/database/backup/downloadRepository';
+import { removeRemoteDeletions } from '@/database/backup/remoteDeletionRepository';
 import {
   changeBackupState,
   requeueStoredMetadata,
   requeueUnstoredVideos,
-} from '@/database/uploadRepository';
+} from '@/database/backup/uploadRepository';
+import type { Session } from '@/database/Database';
 import { adoptAccount } from '@/domain/backup/identity';
 import { listVideoIds, type RestorePlan } from '@/domain/backup/restore';
 import { DOWNLOAD_DIRECTORY } from '@/domain/video/clipPaths';

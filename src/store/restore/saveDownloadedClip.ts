@@ -1,6 +1,6 @@
-import { applyRemoteBackup } from '@/database/applyRemoteBackup';
+import { applyRemoteBackup } from '@/database/backup/applyRemoteBackup';
+import { hasEditsSinceUpload, markClipStored } from '@/database/backup/uploadRepository';
 import type { Session } from '@/database/Database';
-import { hasEditsSinceUpload, markClipStored } from '@/database/uploadRepository';
 import { findVideo } from '@/database/videoRepository';
 import type { RemoteBackup } from '@/domain/backup/types';
 import { getClipFilePath, getDownloadFilePath } from '@/domain/video/clipPaths';

@@ -5,10 +5,10 @@ import { UserFacingError } from '@/domain/errors';
 import type { HistoryStack } from '@/domain/sheets/changes';
 import { type EditResult, isCellEdit, type SheetEdit } from '@/domain/sheets/edits';
 
-import { createQueryFn, databaseApi } from '../databaseApi';
-import type { StoreContext } from '../types';
 import { patchCachedWindows } from './patchCachedWindows';
 import { getSheetWriteTags } from './sheetsApi';
+import { createQueryFn, databaseApi } from '../databaseApi';
+import type { StoreContext } from '../types';
 
 /** Resolves to null if `stack` is empty. */
 async function commitHistoryStep(
@@ -65,9 +65,4 @@ export const sheetEditsApi = databaseApi.injectEndpoints({
   }),
 });
 
-export const {
-  useEditSheetMutation,
-  useGetSheetHistoryQuery,
-  useRedoSheetEditMutation,
-  useUndoSheetEditMutation,
-} = sheetEditsApi;
+export const { useEditSheetMutation, useGetSheetHistoryQuery } = sheetEditsApi;

@@ -1,6 +1,6 @@
 import { getDatabaseSizeBytes } from '@/database/getDatabaseSizeBytes';
+import { sumSizeBytes } from '@/domain/sumSizeBytes';
 import { CLIP_DIRECTORY, MEDIA_DIRECTORIES } from '@/domain/video/clipPaths';
-import type { StoredFile } from '@/services/FileStorage';
 
 import { createQueryFn, databaseApi } from '../databaseApi';
 
@@ -13,10 +13,6 @@ export type StorageUsage = {
   totalBytes: number;
   freeBytes: number;
 };
-
-function sumSizeBytes(files: readonly StoredFile[]): number {
-  return files.reduce((sum, file) => sum + file.sizeBytes, 0);
-}
 
 export const storageApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({

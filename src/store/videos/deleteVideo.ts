@@ -1,5 +1,5 @@
-import { enqueueRemoteDeletion } from '@/database/backupRepository';
-import { removeDownload } from '@/database/downloadRepository';
+import { removeDownload } from '@/database/backup/downloadRepository';
+import { enqueueRemoteDeletion } from '@/database/backup/remoteDeletionRepository';
 import {
   enqueueFileDeletions,
   listFileDeletions,

@@ -8,9 +8,9 @@ import { DAMAGED_CLIP_DIRECTORY } from '@/domain/video/clipPaths';
 import { parseVideoChanges } from '@/domain/video/parseVideoChanges';
 import type { VideoChanges } from '@/domain/video/types';
 
-import { createQueryFn, databaseApi } from '../databaseApi';
 import { deleteVideo } from './deleteVideo';
 import { emptyDirectory } from './emptyDirectory';
+import { createQueryFn, databaseApi } from '../databaseApi';
 
 type VideoUpdate = { videoId: string; changes: VideoChanges };
 
@@ -70,7 +70,6 @@ export const {
   useGetVideoQuery,
   useGetFrameTableQuery,
   useUpdateVideoMutation,
-  useDeleteVideoMutation,
   useListDamagedClipsQuery,
   useDeleteDamagedClipsMutation,
 } = videosApi;

@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 import type { CloudUsage } from '@/domain/backup/types';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import {
   selectIdentity,
   selectIsInForeground,
@@ -9,8 +10,6 @@ import {
   selectUsage,
 } from '@/store/backup/backupSlice';
 import { subscribeToUsage } from '@/store/backup/subscribeToUsage';
-
-import { useAppDispatch, useAppSelector } from './useAppStore';
 
 /** Connects to the server while the screen is visible, so mount it only after the user opts in. */
 export function useCloudUsage(): CloudUsage | null {

@@ -2,8 +2,7 @@ import { COLUMN_TYPE_ICONS } from '@/components/sheetGrid/columnTypes';
 import { getNameKey } from '@/domain/names';
 import type { ColumnTarget } from '@/domain/results/types';
 import type { Column } from '@/domain/sheets/types';
-
-import { type MenuItem, useDialogs } from './useDialogs';
+import { type MenuItem, useDialogs } from '@/hooks/useDialogs';
 
 /** A menu is not virtualised, so further columns are found by title. */
 const MAX_LISTED_COLUMN_COUNT = 40;

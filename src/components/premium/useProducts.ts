@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useServices } from '@/hooks/useServices';
 import { loadProducts, type ProductsResult } from '@/store/entitlement/purchaseThunks';
-
-import { useAppDispatch } from './useAppStore';
-import { useServices } from './useServices';
 
 /** Loads the app store's products, again when the network returns. `result` is null meanwhile. */
 export function useProducts(): { result: ProductsResult | null; reloadProducts(): void } {

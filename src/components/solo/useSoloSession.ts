@@ -4,12 +4,11 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import type { SoloCommand } from '@/domain/solo/reduceSoloState';
 import { hasEnded, type SoloState } from '@/domain/solo/soloState';
 import type { SoloPlan } from '@/domain/solo/types';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useServices } from '@/hooks/useServices';
 import { runSoloSession, type SoloRunner } from '@/store/solo/runSoloSession';
 import { useCreateSoloSessionMutation } from '@/store/solo/soloApi';
-
-import { useAppDispatch } from './useAppStore';
-import { useExclusiveAction } from './useExclusiveAction';
-import { useServices } from './useServices';
 
 const CANCEL_COMMAND: SoloCommand = { type: 'cancel', reason: 'user' };
 

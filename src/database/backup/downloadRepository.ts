@@ -2,8 +2,8 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Download, RemoteBackup } from '@/domain/backup/types';
 
-import type { Session } from './Database';
-import { downloads } from './schema/backup';
+import type { Session } from '../Database';
+import { downloads } from '../schema/backup';
 
 const INSERTION_ORDER = sql`rowid`;
 

@@ -2,11 +2,11 @@ import { eq } from 'drizzle-orm';
 
 import type { RemoteBackup } from '@/domain/backup/types';
 
-import type { Session } from './Database';
-import { insertMarkers } from './markerRepository';
-import { markers } from './schema/markers';
 import { markClipStored, markMetadataSent } from './uploadRepository';
-import { getVideo, updateVideo } from './videoRepository';
+import type { Session } from '../Database';
+import { insertMarkers } from '../markerRepository';
+import { markers } from '../schema/markers';
+import { getVideo, updateVideo } from '../videoRepository';
 
 /** Replaces an existing video's metadata with that of its backup, and marks it as backed up. */
 export async function applyRemoteBackup(

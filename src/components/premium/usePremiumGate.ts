@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import { useCallback } from 'react';
 
 import type { AccessRequest } from '@/domain/entitlement/access';
+import { useAppStore } from '@/hooks/useAppStore';
 import { selectHasAccess, setPendingAction } from '@/store/entitlement/entitlementSlice';
-
-import { useAppStore } from './useAppStore';
 
 /**
  * Returns a function that runs `action` at once if `request` is allowed. Otherwise it opens the

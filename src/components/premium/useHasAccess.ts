@@ -1,7 +1,6 @@
 import type { AccessRequest } from '@/domain/entitlement/access';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { selectHasAccess } from '@/store/entitlement/entitlementSlice';
-
-import { useAppSelector } from './useAppStore';
 
 export function useHasAccess(request: AccessRequest): boolean {
   return useAppSelector((state) => selectHasAccess(state, request));

@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 
+import { useServices } from '@/hooks/useServices';
 import type { Camera, CameraDevice, CameraPermission } from '@/services/Camera';
-
-import { useServices } from './useServices';
 
 export type CameraAccessFailure = Exclude<CameraPermission, 'granted'> | 'unavailable';
 

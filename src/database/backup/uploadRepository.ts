@@ -1,13 +1,13 @@
-import { and, count, desc, eq, inArray, isNull, ne, notInArray, or, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, ne, notInArray, or, sql } from 'drizzle-orm';
 
 import type { FailureReason } from '@/domain/backup/transfer';
 import type { BackupSummary } from '@/domain/backup/types';
 import type { BackupState, Video } from '@/domain/video/types';
 
-import type { Session } from './Database';
-import { uploads } from './schema/backup';
-import { videos } from './schema/videos';
-import { findVideo } from './videoRepository';
+import type { Session } from '../Database';
+import { uploads } from '../schema/backup';
+import { videos } from '../schema/videos';
+import { findVideo } from '../videoRepository';
 
 export type Upload = { video: Video; sentRevision: number | null };
 
@@ -112,11 +112,7 @@ export async function markUploadFailed(
 
 export async function getBackupSummary(session: Session): Promise<BackupSummary> {
   async function countVideos(states: BackupState[]): Promise<number> {
-    const [row] = await session
-      .select({ videoCount: count() })
-      .from(videos)
-      .where(inArray(videos.backupState, states));
-    return row.videoCount;
+    return session.$count(videos, inArray(videos.backupState, states));
   }
 
   const failures = await session

@@ -2,10 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { CsvFormat } from '@/domain/csv/csvFormat';
 import { findUserMessage } from '@/domain/errors';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { exportSheetCsv } from '@/store/csvExport/exportSheetCsv';
-
-import { useAppDispatch } from './useAppStore';
-import { useExclusiveAction } from './useExclusiveAction';
 
 const FAILURE_MESSAGE = 'The sheet could not be exported. Check your free storage and try again.';
 

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import { FramePlayer, type FramePlayerOptions } from '@/components/player/FramePlayer';
+import { useIsInForeground } from '@/hooks/useIsInForeground';
+import { useServices } from '@/hooks/useServices';
 
-import { useIsInForeground } from './useIsInForeground';
-import { useServices } from './useServices';
+import { FramePlayer, type FramePlayerOptions } from './FramePlayer';
 
 /**
  * Returns a player whose state never re-renders the caller. `options` are read once, so key the

@@ -2,8 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { type Checkpoint, getElapsedMs } from '@/domain/stopwatch/elapsedTime';
-
-import { useServices } from './useServices';
+import { useServices } from '@/hooks/useServices';
 
 /**
  * Returns the elapsed time of a running stopwatch, or null without a `checkpoint`. It re-renders

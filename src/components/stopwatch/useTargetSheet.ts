@@ -1,11 +1,10 @@
 import { createSheetMenuItem } from '@/components/sheetPicker/createSheetMenuItem';
 import { validateName } from '@/domain/names';
 import { MANUAL_LOG_NAME } from '@/domain/stopwatch/stopwatchState';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { type MenuItem, useDialogs } from '@/hooks/useDialogs';
 import { useCreateSheetMutation, useListSheetsQuery } from '@/store/sheets/sheetsApi';
 import { selectTargetSheetId, setTargetSheet } from '@/store/stopwatch/stopwatchSlice';
-
-import { useAppDispatch, useAppSelector } from './useAppStore';
-import { type MenuItem, useDialogs } from './useDialogs';
 
 /** Returns the name of the sheet that the stopwatch logs to, and a menu that changes it. */
 export function useTargetSheet(): { targetName: string; showTargetMenu(): void } {
