@@ -16,11 +16,13 @@ import { VideoShortcuts } from '@/components/videos/VideoShortcuts';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useImportVideo } from '@/hooks/useImportVideo';
 import { useStaleSheetReminder } from '@/hooks/useStaleSheetReminder';
+import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { useVideoList } from '@/hooks/useVideoList';
 import { sizes, spacing } from '@/theme';
 
 export function VideosScreen(): ReactNode {
   const isFocused = useIsFocused();
+  const { stateStyle } = useTabBarLayout();
   const { data: videos, error, refetch } = useVideoList();
   const { startImport, isImporting, progress } = useImportVideo();
   // Null while the search field is closed.
@@ -32,7 +34,15 @@ export function VideosScreen(): ReactNode {
   useStaleSheetReminder();
 
   function renderContent(): ReactNode {
-    if (error) return <ErrorState title="Could not load videos" error={error} onRetry={refetch} />;
+    if (error)
+      return (
+        <ErrorState
+          title="Could not load videos"
+          error={error}
+          onRetry={refetch}
+          style={stateStyle}
+        />
+      );
     if (!videos) return <LoadingState />;
     if (!hasVideos) return <NoVideosState onImport={startImport} />;
     return <VideoSearchResults videos={videos} query={query ?? ''} />;

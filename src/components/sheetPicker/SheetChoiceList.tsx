@@ -50,13 +50,7 @@ export function SheetChoiceList({
       <SectionLabel style={styles.label}>Sheet</SectionLabel>
       <ListGroup role="radiogroup">
         {listedItems.map(({ id, label, description, ...rowProps }) => (
-          <RadioRow
-            key={id}
-            title={label}
-            aria-label={label}
-            value={rowProps.isSelected ? undefined : description}
-            {...rowProps}
-          />
+          <RadioRow key={id} title={label} aria-label={label} value={description} {...rowProps} />
         ))}
         {hasMenu && !isCollapsed && (
           <ListRow

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 import { SelectedIcon } from './SelectedIcon';
 
@@ -11,7 +12,13 @@ export function RadioRow({ isSelected, ...rowProps }: RadioRowProps): ReactNode 
     <ListRow
       role="radio"
       aria-checked={isSelected}
-      trailing={isSelected ? <SelectedIcon /> : null}
+      trailing={
+        isSelected ? (
+          <SelectedIcon />
+        ) : (
+          <Icon name="ellipse-outline" size={22} color="onSurfaceMuted" />
+        )
+      }
       {...rowProps}
     />
   );

@@ -26,14 +26,14 @@ export function StateMessage({
   style,
 }: StateMessageProps): ReactNode {
   // A landscape screen has room only for the text and the buttons.
-  const hasIcon = !useIsLandscape();
+  const isCompact = useIsLandscape();
   return (
     <ScrollView
-      contentContainerStyle={[styles.content, style]}
+      contentContainerStyle={[styles.content, isCompact && styles.compact, style]}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
     >
-      {hasIcon && (
+      {!isCompact && (
         <View style={styles.icon}>
           <IconTile icon={icon} size={92} />
         </View>
@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxl,
     paddingVertical: spacing.lg,
   },
+  compact: { paddingVertical: 0 },
   icon: { marginBottom: spacing.xl },
   title: { textAlign: 'center' },
   message: { marginTop: spacing.sm, maxWidth: 400, textAlign: 'center' },
