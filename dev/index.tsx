@@ -1,22 +1,22 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
-import { type ReactNode, Suspense, use } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, type ReactNode, Suspense, use } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { App } from '@/App';
 import { defineBackgroundTask } from '@/services/device/createDeviceBackgroundTask';
 import { runBackgroundBackup } from '@/store/backup/runBackgroundBackup';
 import { colors } from '@/theme';
 
-import { DesktopPreview } from './browser/DesktopPreview';
-import { isDesktopWindow } from './browser/isDesktopWindow';
+import { PreviewLayout } from './browser/PreviewLayout';
 import { createDevServices } from './createDevServices';
 import { Faults } from './Faults';
 import { DevMenu } from './menu/DevMenu';
 
 const faults = new Faults();
 const servicesPromise = createDevServices(faults);
+const Layout = Platform.OS === 'web' ? PreviewLayout : Fragment;
 
 function DevApp(): ReactNode {
   const services = use(servicesPromise);
@@ -35,6 +35,10 @@ const styles = StyleSheet.create({
 defineBackgroundTask(async () => runBackgroundBackup(await servicesPromise));
 registerRootComponent(() => (
   <View style={styles.root}>
-    <Suspense>{isDesktopWindow() ? <DesktopPreview /> : <DevApp />}</Suspense>
+    <Layout>
+      <Suspense>
+        <DevApp />
+      </Suspense>
+    </Layout>
   </View>
 ));

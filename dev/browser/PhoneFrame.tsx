@@ -19,7 +19,7 @@ const SCREEN_RADIUS = 24;
 const FRAME_MARGIN = 2 * (BEZEL_WIDTH + spacing.lg);
 
 /** Shows the app at a phone's size. An iframe gives it the window dimensions of that phone. */
-export function DesktopPreview(): ReactNode {
+export function PhoneFrame(): ReactNode {
   const areFontsReady = useAppFonts();
   const windowSize = useWindowDimensions();
   const [phoneSize, setPhoneSize] = useState(PHONE_SIZES[1]);
@@ -74,7 +74,7 @@ export function DesktopPreview(): ReactNode {
         <View style={[styles.screen, { width: width * scale, height: height * scale }]}>
           <iframe
             title="Phone screen"
-            src={window.location.href}
+            src="/"
             width={width}
             height={height}
             style={{
