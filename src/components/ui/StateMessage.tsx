@@ -1,12 +1,21 @@
 import type { ReactNode } from 'react';
-import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+
+/** A phone in landscape has room only for the text and the buttons. */
+const MIN_WINDOW_HEIGHT_FOR_ICON = 480;
 
 type StateMessageProps = {
   icon: IconName;
@@ -25,8 +34,7 @@ export function StateMessage({
   children,
   style,
 }: StateMessageProps): ReactNode {
-  // A landscape screen has room only for the text and the buttons.
-  const isCompact = useIsLandscape();
+  const isCompact = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_ICON;
   return (
     <ScrollView
       contentContainerStyle={[styles.content, isCompact && styles.compact, style]}
