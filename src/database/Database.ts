@@ -7,6 +7,10 @@ import { applyMigrations } from './applyMigrations';
 import migrationBundle from './migrations/migrations';
 import { runTransaction } from './runTransaction';
 
+// Reading one column of the largest sheet touches a 4 KiB page for each of its 5,000 rows. With the
+// default of 2 MiB, every such read would load all of them from the file again.
+const MAX_PAGE_CACHE_SIZE_KIB = 32 * 1024;
+
 /** The query builder that repository functions take as their first parameter. */
 export type Session = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
 
@@ -31,6 +35,7 @@ async function openDatabase(sqlite: Sqlite): Promise<OpenDatabase> {
   await connection.executeScript('PRAGMA foreign_keys = OFF');
   await applyMigrations(connection, Object.values(migrationBundle.migrations));
   await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+  await connection.executeScript(`PRAGMA cache_size = -${MAX_PAGE_CACHE_SIZE_KIB}`);
 
   const session = drizzle(
     async (sql, params, method) => {
