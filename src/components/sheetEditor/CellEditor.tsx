@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COLUMN_TYPES } from '@/domain/sheets/types';
+import { COLUMN_TYPES, type ColumnType } from '@/domain/sheets/types';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { spacing } from '@/theme';
 
 import type { CellInputProps } from './cellInputProps';
@@ -16,10 +17,25 @@ import { Chip } from '../ui/Chip';
 
 const INPUT_COMPONENTS = { text: PlainTextInput, date: DateInput, time: TimeInput };
 
+type TypeChipsProps = { selectedType: ColumnType; onSelect(type: ColumnType): void };
+
+const TypeChips = memo(function TypeChips({ selectedType, onSelect }: TypeChipsProps): ReactNode {
+  return COLUMN_TYPES.map((type) => (
+    <Chip
+      key={type}
+      label={COLUMN_TYPE_LABELS[type]}
+      isSelected={type === selectedType}
+      testID={`input-type-${type}`}
+      onPress={() => onSelect(type)}
+    />
+  ));
+});
+
 export function CellEditor(props: CellInputProps): ReactNode {
   const { cell, input } = props;
   const Input = INPUT_COMPONENTS[input.type];
   const edge = useIsLandscape() ? 'right' : 'bottom';
+  const changeType = useStableCallback(input.changeType);
   return (
     <EditorPanel edge={edge} color="surfaceRaised" testID="cell-editor">
       <View style={styles.header}>
@@ -32,15 +48,7 @@ export function CellEditor(props: CellInputProps): ReactNode {
         >
           {cell.title}
         </AppText>
-        {COLUMN_TYPES.map((type) => (
-          <Chip
-            key={type}
-            label={COLUMN_TYPE_LABELS[type]}
-            isSelected={type === input.type}
-            testID={`input-type-${type}`}
-            onPress={() => input.changeType(type)}
-          />
-        ))}
+        <TypeChips selectedType={input.type} onSelect={changeType} />
       </View>
       <View style={styles.body}>
         <Input {...props} />

@@ -28,12 +28,12 @@ export function SheetEditor({ sheet, initialSelection }: SheetEditorProps): Reac
     initialSelection,
     onSorted: () => gridRef.current?.scrollToTop(),
   });
-  const { edits, find, gridHandlers, layoutColumn } = editor;
+  const { edits, find, gridHandlers, headerHandlers, layoutColumn } = editor;
   const { selection, cell, input } = editor.cellEditing;
 
   function renderHeader(): ReactNode {
     if (find.text !== null) return <FindBar find={find} />;
-    return hasLandscapeKeyboard && input ? null : <SheetHeader sheet={sheet} editor={editor} />;
+    return hasLandscapeKeyboard && input ? null : <SheetHeader sheet={sheet} {...headerHandlers} />;
   }
 
   function renderPanel(): ReactNode {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { formatCount } from '@/domain/format/formatQuantity';
 import type { SheetLayout } from '@/domain/sheets/types';
@@ -7,18 +7,31 @@ import { useDialogs } from '@/hooks/useDialogs';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useSheetActions } from '@/hooks/useSheetActions';
 
-import type { SheetEditorController } from './useSheetEditor';
+import type { CellEditing } from './useCellEditing';
 import { ExportCsvButton } from '../csvExport/ExportCsvButton';
 import { IconButton } from '../ui/IconButton';
 import { ScreenHeader } from '../ui/ScreenHeader';
 
-type SheetHeaderProps = { sheet: SheetLayout; editor: SheetEditorController };
+export type HeaderHandlers = Pick<CellEditing, 'finishEditing'> & {
+  onFind(): void;
+  onGoToRow(): void;
+  onAddColumn(): void;
+  onPinFirstColumn(isPinned: boolean): void;
+};
 
-export function SheetHeader({ sheet, editor }: SheetHeaderProps): ReactNode {
+type SheetHeaderProps = HeaderHandlers & { sheet: SheetLayout };
+
+export const SheetHeader = memo(function SheetHeader({
+  sheet,
+  finishEditing,
+  onFind,
+  onGoToRow,
+  onAddColumn,
+  onPinFirstColumn,
+}: SheetHeaderProps): ReactNode {
   const dialogs = useDialogs();
   const goBack = useGoBack('/sheets');
   const { renameSheet, duplicateSheet, deleteSheet } = useSheetActions();
-  const { finishEditing } = editor.cellEditing;
   const rowCount = sheet.rowKeys.length;
 
   function showSheetMenu(): void {
@@ -31,14 +44,13 @@ export function SheetHeader({ sheet, editor }: SheetHeaderProps): ReactNode {
           label: 'Go to row',
           icon: 'locate-outline',
           isDisabled: rowCount === 0,
-          onPress: editor.showGoToRowPrompt,
+          onPress: onGoToRow,
         },
-        { label: 'Add column', icon: 'add', onPress: editor.gridHandlers.onAddColumn },
+        { label: 'Add column', icon: 'add', onPress: onAddColumn },
         {
           label: isPinned ? 'Unpin first column' : 'Pin first column',
           icon: 'pin-outline',
-          onPress: () =>
-            editor.edits.applyEdit({ kind: 'setFirstColumnPinned', isPinned: !isPinned }),
+          onPress: () => onPinFirstColumn(!isPinned),
         },
         { label: 'Rename sheet', icon: 'create-outline', onPress: () => renameSheet(summary) },
         { label: 'Duplicate sheet', icon: 'copy-outline', onPress: () => duplicateSheet(summary) },
@@ -58,12 +70,7 @@ export function SheetHeader({ sheet, editor }: SheetHeaderProps): ReactNode {
       subtitle={`${formatCount(rowCount, 'row')} · ${formatCount(sheet.columns.length, 'column')}`}
       onBack={goBack}
     >
-      <IconButton
-        icon="search"
-        label="Find"
-        testID="find"
-        onPress={() => finishEditing(() => editor.find.setText(''))}
-      />
+      <IconButton icon="search" label="Find" testID="find" onPress={() => finishEditing(onFind)} />
       <IconButton
         icon="trending-up"
         label="Trends"
@@ -79,4 +86,4 @@ export function SheetHeader({ sheet, editor }: SheetHeaderProps): ReactNode {
       />
     </ScreenHeader>
   );
-}
+});

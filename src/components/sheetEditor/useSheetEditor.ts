@@ -7,6 +7,7 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { useServices } from '@/hooks/useServices';
 import { useStableCallback } from '@/hooks/useStableCallback';
 
+import type { HeaderHandlers } from './SheetHeader';
 import { type CellEditing, useCellEditing } from './useCellEditing';
 import { useColumnActions } from './useColumnActions';
 import { type Find, useFind } from './useFind';
@@ -21,12 +22,13 @@ export type SheetEditorController = {
   edits: SheetEdits;
   cellEditing: CellEditing;
   find: Find;
+  /** Both sets of handlers keep their identity, so typing re-renders neither grid nor header. */
   gridHandlers: GridHandlers;
+  headerHandlers: HeaderHandlers;
   /** The column that is being resized or moved. */
   layoutColumn: Column | undefined;
   isCommentOpen: boolean;
   closePanel(): void;
-  showGoToRowPrompt(): void;
 };
 
 type SheetEditorOptions = {
@@ -84,6 +86,15 @@ export function useSheetEditor({
     onAddColumn: useStableCallback(() => finishEditing(columnActions.showNewColumnMenu)),
     onResizeColumn: layoutColumn && resizeColumn,
   };
+  const headerHandlers: HeaderHandlers = {
+    finishEditing: useStableCallback(finishEditing),
+    onFind: useStableCallback(() => find.setText('')),
+    onGoToRow: useStableCallback(rowActions.showGoToRowPrompt),
+    onAddColumn: gridHandlers.onAddColumn,
+    onPinFirstColumn: useStableCallback((isPinned) =>
+      edits.applyEdit({ kind: 'setFirstColumnPinned', isPinned }),
+    ),
+  };
 
   function closeTopmostControl(): void {
     if (cellEditing.input) finishEditing();
@@ -98,9 +109,9 @@ export function useSheetEditor({
     cellEditing,
     find,
     gridHandlers,
+    headerHandlers,
     layoutColumn,
     isCommentOpen: selection?.panel === 'comment',
     closePanel,
-    showGoToRowPrompt: rowActions.showGoToRowPrompt,
   };
 }
