@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 
-import { createSheet, getCell, pressKeys } from './support/sheetEditor';
+import { createSheet, getCell, getCellText, pressKeys } from './support/sheetEditor';
 import { markRace } from './support/sheetPicker';
 import { openStopwatch } from './support/stopwatch';
 import { expect, test } from './support/test';
@@ -42,7 +42,7 @@ test('a double tap on Done saves the cell and adds no row', async ({ page }) => 
 
   await doubleTap(page.getByTestId('key-done'), () => page.getByTestId('add-row').waitFor());
 
-  await expect(getCell(page, 0, 0)).toHaveText('0:12.500');
+  await expect(getCellText(page, 0, 0)).toHaveText('0:12.500');
   await expect(page.getByText('1 row · 3 columns')).toBeVisible();
 });
 

@@ -5,6 +5,7 @@ import {
   chooseMenuItem,
   createSheet,
   getCell,
+  getCellText,
   openComment,
   openSheet,
   pressKeys,
@@ -28,7 +29,7 @@ test('keeps a comment after the sheet is reopened', { tag: '@acceptance-7' }, as
   await page.goto('/sheets');
   await openSheet(page, 'Notes');
 
-  await expect(getCell(page, 0, 1).getByTestId('comment-marker')).toBeVisible();
+  await expect(page.getByTestId('comment-marker-0-1')).toBeVisible();
   await openComment(page, 0, 1);
   await expect(page.getByTestId('comment-input')).toHaveValue('Headwind, wet track');
 });
@@ -42,7 +43,7 @@ test('keeps the edited cell in view while Return adds rows', async ({ page }) =>
     await expect(page.getByLabel(`Athlete · row ${rowNumber + 1}`)).toBeFocused();
   }
 
-  await expect(getCell(page, 7, 0)).toHaveText('Lane 8');
+  await expect(getCellText(page, 7, 0)).toHaveText('Lane 8');
   await expect(getCell(page, 8, 0)).toBeInViewport({ ratio: 1 });
 });
 
@@ -54,7 +55,7 @@ test('saves a time from the keypad when the screen closes', async ({ page }) => 
   await page.getByTestId('back').click();
   await openSheet(page, 'Heats');
 
-  await expect(getCell(page, 0, 2)).toHaveText('1:02.300');
+  await expect(getCellText(page, 0, 2)).toHaveText('1:02.300');
 });
 
 test('resizes a column by dragging its handle', async ({ page }) => {
@@ -114,10 +115,10 @@ test('scrolls to the far corner of 5,000 × 1,000 and edits it', async ({ page }
   await pressKeys(page, '9.58');
   await page.getByTestId('key-done').click();
 
-  await expect(cornerCell).toHaveText('0:09.580');
-  await expect(getCell(page, 4999, 0)).toHaveText('Noor');
+  await expect(getCellText(page, 4999, 999)).toHaveText('0:09.580');
+  await expect(getCellText(page, 4999, 0)).toHaveText('Noor');
   await expect(page.getByTestId('row-header-4999')).toBeInViewport();
   const headerBox = await page.getByTestId('column-header-999').boundingBox();
   expect(headerBox!.x).toBe((await cornerCell.boundingBox())!.x);
-  expect(await page.getByTestId(/^cell-\d/).count()).toBeLessThan(400);
+  expect(await page.getByTestId(/^cell-(text-)?\d/).count()).toBeLessThan(400);
 });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { addMarker, readFrameIndex } from './support/markerEditor';
+import { getCellText } from './support/sheetEditor';
 import { markRace, saveResults } from './support/sheetPicker';
 import { expect, test } from './support/test';
 
@@ -17,8 +18,8 @@ test('saves labels and times to a new sheet', { tag: '@acceptance-5' }, async ({
   await page.getByRole('button', { name: 'Add 2 rows' }).click();
 
   await openSavedRows(page, '100 m season');
-  await expect(page.getByTestId(/^cell-\d+-0$/)).toHaveText(['Maya', 'Jonas']);
-  await expect(page.getByTestId(/^cell-\d+-2$/)).toHaveText(['0:12.340', '0:12.900']);
+  await expect(page.getByTestId(/^cell-text-\d+-0$/)).toHaveText(['Maya', 'Jonas']);
+  await expect(page.getByTestId(/^cell-text-\d+-2$/)).toHaveText(['0:12.340', '0:12.900']);
 });
 
 test('updates corrected rows in place, and opens the frame of a saved time', async ({ page }) => {
@@ -28,7 +29,7 @@ test('updates corrected rows in place, and opens the frame of a saved time', asy
   await addMarker(page, 'start', 51);
   await page.getByRole('button', { name: 'Update sheet' }).click();
   await openSavedRows(page, 'Results');
-  await expect(page.getByTestId(/^cell-\d+-2$/)).toHaveText(['0:12.320', '0:12.880']);
+  await expect(page.getByTestId(/^cell-text-\d+-2$/)).toHaveText(['0:12.320', '0:12.880']);
 
   // After a restart, the only Marker Editor is the one that the link opens.
   await page.reload();
@@ -47,7 +48,7 @@ test('asks before leaving the editor with stale rows', async ({ page }) => {
 
   await page.getByRole('tab', { name: 'Sheets' }).click();
   await page.getByText('Results', { exact: true }).click();
-  await expect(page.getByTestId('cell-0-2')).toHaveText('0:12.320');
+  await expect(getCellText(page, 0, 2)).toHaveText('0:12.320');
 });
 
 test('keeps typed input through a rotation', async ({ page }) => {

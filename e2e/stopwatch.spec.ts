@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { getCellText } from './support/sheetEditor';
 import { openStopwatch, pressStopwatchButtons } from './support/stopwatch';
 import { expect, test } from './support/test';
 
@@ -23,8 +24,7 @@ test('logs a run with two laps to the manual log', { tag: '@acceptance-6' }, asy
     page.getByTestId(`lap-${lapNumber}`).getByText(TIME_PATTERN).first().innerText();
   const lapTimes = [await readLapTime(1), await readLapTime(2)];
   await openSavedRow(page);
-  await expect(page.getByTestId(/^cell-\d+-\d+$/)).toHaveText([
-    '',
+  await expect(page.getByTestId(/^cell-text-/)).toHaveText([
     '2027-01-09',
     totalTime,
     'Manual',
@@ -67,7 +67,7 @@ test('keeps the local date of the start after a change of time zone', async ({ p
   await pressStopwatchButtons(page, 'Stop');
 
   await openSavedRow(page);
-  await expect(page.getByTestId('cell-0-1')).toHaveText('2027-01-09');
+  await expect(getCellText(page, 0, 1)).toHaveText('2027-01-09');
 });
 
 test.describe('with a touch screen', () => {

@@ -57,3 +57,10 @@ export async function renderSheetEditor(testSheet: TestSheet = {}, query: `?${st
 export function getCell(rowIndex: number, columnIndex: number) {
   return screen.getByTestId(`cell-${rowIndex}-${columnIndex}`);
 }
+
+/** The text is hidden from screen readers, because the label of the cell contains it. */
+export function getCellText(rowIndex: number, columnIndex: number) {
+  return screen.getByTestId(`cell-text-${rowIndex}-${columnIndex}`, {
+    includeHiddenElements: true,
+  });
+}

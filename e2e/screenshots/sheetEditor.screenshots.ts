@@ -6,6 +6,7 @@ import {
   chooseMenuItem,
   createSheet,
   getCell,
+  getCellText,
   openComment,
   openSheet,
   pressKeys,
@@ -86,7 +87,7 @@ test('sheet editor states', async ({ page }) => {
   await page.getByTestId('append-row').click();
   await page.getByTestId('cell-input').fill(LONG_NAME);
   await page.getByTestId('key-done').click();
-  await expect(getCell(page, 0, 0)).toHaveText(LONG_NAME);
+  await expect(getCellText(page, 0, 0)).toHaveText(LONG_NAME);
   await captureEditor(page, 'long-names');
 
   await setFault(page, 'databaseFailure');

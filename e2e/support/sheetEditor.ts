@@ -6,6 +6,10 @@ export function getCell(page: Page, rowIndex: number, columnIndex: number) {
   return page.getByTestId(`cell-${rowIndex}-${columnIndex}`);
 }
 
+export function getCellText(page: Page, rowIndex: number, columnIndex: number) {
+  return page.getByTestId(`cell-text-${rowIndex}-${columnIndex}`);
+}
+
 export async function createSheet(page: Page, name: string, templateId: SheetTemplateId) {
   await page.goto('/sheets');
   await page.getByTestId('new-sheet').click();

@@ -1,9 +1,14 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { insertMarkers } from '@/database/markerRepository';
 import { resultsApi } from '@/store/results/resultsApi';
 import { addTestVideo } from '@dev/testing/addTestVideo';
-import { flushUpdates, getCell, renderSheetEditor } from '@dev/testing/renderSheetEditor';
+import {
+  flushUpdates,
+  getCell,
+  getCellText,
+  renderSheetEditor,
+} from '@dev/testing/renderSheetEditor';
 
 async function editFirstTime(keys: string) {
   const editor = await renderSheetEditor();
@@ -156,7 +161,7 @@ describe('text and date cells', () => {
     await enterText('Athlete · row 1', text);
     await pressButton('Done');
 
-    expect(getCell(0, 0)).toHaveTextContent(text);
+    expect(getCellText(0, 0)).toHaveTextContent(text);
   });
 
   it('completes a name from the column', async () => {
@@ -177,7 +182,7 @@ describe('text and date cells', () => {
     await enterText('Date · row 1', '25.01.2027');
     await pressButton('Done');
 
-    expect(getCell(0, 1)).toHaveTextContent('2027-01-25');
+    expect(getCellText(0, 1)).toHaveTextContent('2027-01-25');
   });
 
   it('saves a date from the calendar', async () => {
@@ -188,7 +193,7 @@ describe('text and date cells', () => {
     await fireEvent.changeText(screen.getByDisplayValue('2026-12-05'), '2026-12-24');
     await pressButton('Done');
 
-    expect(getCell(0, 1)).toHaveTextContent('2026-12-24');
+    expect(getCellText(0, 1)).toHaveTextContent('2026-12-24');
   });
 
   it.each([0, 1])('clears the cell in column %i', async (columnIndex) => {
@@ -276,14 +281,15 @@ describe('comments', () => {
     return editor;
   }
 
-  const queryMarker = () => screen.queryByTestId('comment-marker', { includeHiddenElements: true });
+  const queryMarker = () =>
+    screen.queryByTestId('comment-marker-1-2', { includeHiddenElements: true });
 
   it('shows a saved comment as a marker and in the panel', async () => {
     const { pressButton } = await typeComment('Headwind');
 
     await pressButton('Save');
 
-    expect(within(getCell(1, 2)).getByTestId('comment-marker')).toBeOnTheScreen();
+    expect(queryMarker()).toBeOnTheScreen();
     expect(screen.getByText('Headwind')).toBeOnTheScreen();
   });
 

@@ -7,10 +7,14 @@ import { renderApp } from '@dev/testing/renderApp';
 import {
   flushUpdates,
   getCell,
+  getCellText,
   renderSheetEditor,
   SEASON_ROWS,
 } from '@dev/testing/renderSheetEditor';
+import { advanceTime } from '@dev/testing/screenHelpers';
 import { startTestApp } from '@dev/testing/startTestApp';
+
+const RUNNER_ROWS = Array.from({ length: 500 }, (_, index) => [`Runner ${index}`]);
 
 function createBlankSheet(rowCount: number, columnCount: number): TestSheet {
   return {
@@ -22,10 +26,14 @@ function createBlankSheet(rowCount: number, columnCount: number): TestSheet {
   };
 }
 
-async function scrollGrid(x: number, y: number) {
+async function fireScrollEvents(x: number, y: number) {
   const event = { nativeEvent: { contentOffset: { x, y } } };
   await fireEvent.scroll(screen.getByTestId('grid-scroll-x'), event);
   await fireEvent.scroll(screen.getByTestId('grid-scroll-y'), event);
+}
+
+async function scrollGrid(x: number, y: number) {
+  await fireScrollEvents(x, y);
   await flushUpdates();
 }
 
@@ -46,9 +54,16 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('virtualisation', () => {
   async function countMountedCells(rowCount: number, columnCount: number) {
-    const { unmount } = await renderSheetEditor(createBlankSheet(rowCount, columnCount));
+    const { unmount } = await renderSheetEditor({
+      ...createBlankSheet(rowCount, columnCount),
+      rows: Array.from({ length: rowCount }, (_, index) =>
+        index < 200 ? Array(Math.min(columnCount, 40)).fill('x') : [],
+      ),
+    });
     await scrollGrid(1000, 1000);
-    const cellCount = screen.getAllByTestId(/^cell-\d/).length;
+    const cellCount = screen.getAllByTestId(/^cell-(text-)?\d/, {
+      includeHiddenElements: true,
+    }).length;
     await unmount();
     return cellCount;
   }
@@ -60,13 +75,40 @@ describe('virtualisation', () => {
   });
 
   it('loads the values of rows that scroll into view', async () => {
-    await renderSheetEditor({
-      rows: Array.from({ length: 500 }, (_, index) => [`Runner ${index}`]),
-    });
+    await renderSheetEditor({ rows: RUNNER_ROWS });
 
     await scrollGrid(0, 400 * 44);
 
-    expect(getCell(400, 0)).toHaveTextContent('Runner 400');
+    expect(getCellText(400, 0)).toHaveTextContent('Runner 400');
+  });
+
+  it('has the values of the next screen before it scrolls into view', async () => {
+    const { services } = await renderSheetEditor({ rows: RUNNER_ROWS });
+    await scrollGrid(0, 110 * 44);
+    services.nodeSqlite.onStatement = throwReadError;
+
+    await scrollGrid(0, 170 * 44);
+
+    expect(getCellText(180, 0)).toHaveTextContent('Runner 180');
+  });
+
+  it('mounts no cell buttons during a fling', async () => {
+    await renderSheetEditor({ rows: RUNNER_ROWS });
+
+    for (const rowIndex of [50, 100, 150, 200]) {
+      await fireScrollEvents(0, rowIndex * 44);
+      await advanceTime(50);
+    }
+
+    expect(screen.queryAllByTestId(/^cell-\d/)).toEqual([]);
+  });
+
+  it('lets a screen reader reach the row above the viewport once scrolling settles', async () => {
+    await renderSheetEditor({ rows: RUNNER_ROWS });
+
+    await scrollGrid(0, 202 * 44);
+
+    expect(getCell(201, 0)).toHaveAccessibleName('Athlete, row 202, Runner 201');
   });
 
   it('skips the windows that are passed while a read is pending', async () => {
@@ -268,7 +310,7 @@ describe('undo and redo', () => {
 
     await pressButton('Redo');
 
-    expect(getCell(1, 2)).toHaveTextContent('0:14.000');
+    expect(getCellText(1, 2)).toHaveTextContent('0:14.000');
   });
 
   it('hides an Undo toast after a later edit', async () => {
@@ -346,6 +388,6 @@ describe('opening', () => {
     await user.press(screen.getByRole('button', { name: 'Try again' }));
     await flushUpdates();
 
-    expect(getCell(0, 0)).toHaveTextContent('Maya');
+    expect(getCellText(0, 0)).toHaveTextContent('Maya');
   });
 });

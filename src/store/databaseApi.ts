@@ -9,7 +9,17 @@ export const databaseApi = createApi({
   reducerPath: 'database',
   baseQuery: fakeBaseQuery<AppError>(),
   // A tag's id is a video ID for Video and Markers, and a sheet ID for Sheet and Cells.
-  tagTypes: ['VideoList', 'Video', 'Markers', 'SheetList', 'Sheet', 'Cells', 'SoloSession'],
+  // ColumnValues tags come from getColumnValuesTag.
+  tagTypes: [
+    'VideoList',
+    'Video',
+    'Markers',
+    'SheetList',
+    'Sheet',
+    'Cells',
+    'ColumnValues',
+    'SoloSession',
+  ],
   endpoints: () => ({}),
 });
 

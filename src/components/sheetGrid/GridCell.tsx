@@ -1,26 +1,19 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, type TextStyle, View } from 'react-native';
 
 import type { ColumnFrame } from '@/domain/grid/gridGeometry';
-import type { CellAddress, Column, ColumnType } from '@/domain/sheets/types';
+import type { Column, ColumnType } from '@/domain/sheets/types';
 import { type CellDisplay, getCellDisplay } from '@/domain/sheets/values/getCellDisplay';
-import { colors, type ColorToken, spacing } from '@/theme';
+import { colors, MAX_FONT_SCALE, spacing, textVariants } from '@/theme';
 
-import { GridPressable } from './GridPressable';
-import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
+const CELL_PADDING = 10;
 const COMMENT_MARKER_SIZE = 10;
-const ACCESSIBILITY_ACTIONS = [{ name: 'comment', label: 'Comment' }];
-
-export type CellHandlers = {
-  onPressCell(address: CellAddress): void;
-  onLongPressCell(address: CellAddress): void;
-};
+const FLAG_SIZE = 14;
 
 /** The content is passed as primitives, so that loading another window re-renders no cell. */
-type GridCellProps = CellHandlers & {
-  row: number;
+export type GridCellProps = {
   rowIndex: number;
   frame: ColumnFrame;
   value: string;
@@ -29,70 +22,76 @@ type GridCellProps = CellHandlers & {
   isBestTime: boolean;
 };
 
-function getTextColor(display: CellDisplay, column: Column, isBestTime: boolean): ColorToken {
-  if (display.mismatchMessage !== null) return 'error';
-  if (isBestTime) return 'success';
-  if (column.role === 'source') return 'onSurfaceMuted';
-  return display.type === 'date' ? 'onSurfaceSecondary' : 'onSurface';
+function getColorStyle(
+  display: CellDisplay,
+  column: Column,
+  isBestTime: boolean,
+): TextStyle | null {
+  if (display.mismatchMessage !== null) return styles.flagged;
+  if (isBestTime) return styles.bestTime;
+  return column.role === 'source' ? styles.source : null;
 }
 
+/**
+ * Draws the content of a cell; CellButton makes it interactive. A fling mounts hundreds per second,
+ * so the usual cell is a single Text without a wrapper.
+ */
 export const GridCell = memo(function GridCell({
-  row,
   rowIndex,
   frame: { column, left, width },
   value,
   type,
   hasComment,
   isBestTime,
-  onPressCell,
-  onLongPressCell,
 }: GridCellProps): ReactNode {
-  const address = { row, col: column.key };
   const display = getCellDisplay(value, type);
   const isFlagged = display.mismatchMessage !== null;
-  const labelParts = [
-    `${column.title}, row ${rowIndex + 1}`,
-    display.text || 'empty',
-    isFlagged && `not a ${type}`,
-    isBestTime && 'best time',
-    hasComment && 'has a comment',
-  ];
+  const textInset = CELL_PADDING + (isFlagged ? FLAG_SIZE + spacing.xs : 0);
 
   return (
-    <GridPressable
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      testID={`cell-${rowIndex}-${column.index}`}
-      style={[styles.cell, { left, width }, display.type === 'time' && styles.timeCell]}
-      onPress={() => onPressCell(address)}
-      onLongPress={() => onLongPressCell(address)}
-      onAccessibilityAction={() => onLongPressCell(address)}
-    >
-      {isFlagged && <Icon name="alert-circle" size={14} color="error" />}
-      {display.text !== '' && (
-        <AppText
-          variant={display.type === 'time' ? 'timeSmall' : 'body'}
-          color={getTextColor(display, column, isBestTime)}
-          numberOfLines={1}
-          style={styles.text}
-        >
-          {display.text}
-        </AppText>
+    <>
+      {isFlagged && (
+        <View style={[styles.flag, { left: left + CELL_PADDING }]}>
+          <Icon name="alert-circle" size={FLAG_SIZE} color="error" />
+        </View>
       )}
-      {hasComment && <View testID="comment-marker" style={styles.commentMarker} />}
-    </GridPressable>
+      <Text
+        aria-hidden
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        testID={`cell-text-${rowIndex}-${column.index}`}
+        style={[
+          styles[display.type],
+          getColorStyle(display, column, isBestTime),
+          { left: left + textInset, width: width - textInset - CELL_PADDING },
+        ]}
+      >
+        {display.text}
+      </Text>
+      {hasComment && (
+        <View
+          testID={`comment-marker-${rowIndex}-${column.index}`}
+          style={[styles.commentMarker, { left: left + width - COMMENT_MARKER_SIZE }]}
+        />
+      )}
+    </>
   );
 });
 
+const baseTextStyle = { position: 'absolute', textAlign: 'left', color: colors.onSurface } as const;
+
 const styles = StyleSheet.create({
-  cell: { gap: spacing.xs, paddingHorizontal: 10 },
-  timeCell: { justifyContent: 'flex-end' },
-  text: { flexShrink: 1, userSelect: 'none' },
+  text: { ...baseTextStyle, ...textVariants.body },
+  date: { ...baseTextStyle, ...textVariants.body, color: colors.onSurfaceSecondary },
+  time: { ...baseTextStyle, ...textVariants.timeSmall, textAlign: 'right' },
+  flagged: { color: colors.error },
+  bestTime: { color: colors.success },
+  source: { color: colors.onSurfaceMuted },
+  flag: { position: 'absolute' },
   // The corner where a coloured and a transparent border meet draws a triangle.
   commentMarker: {
     position: 'absolute',
     top: 0,
-    right: 0,
     borderTopWidth: COMMENT_MARKER_SIZE,
     borderLeftWidth: COMMENT_MARKER_SIZE,
     borderTopColor: colors.warning,

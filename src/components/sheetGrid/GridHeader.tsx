@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, memo, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -18,16 +18,25 @@ export type ColumnHandlers = {
   onResizeColumn?(col: number, width: number): void;
 };
 
-type GridHeaderProps = ColumnHandlers & {
-  viewport: GridViewport;
-  scrollOffset: SharedValue<number>;
-  isLoading: boolean;
-  selectedColumnKey: number | null;
-};
+type GridHeaderProps = ColumnHandlers &
+  Pick<
+    GridViewport,
+    'mountedFrames' | 'columnScale' | 'rowHeaderWidth' | 'pinnedWidth' | 'scrollingWidth'
+  > & {
+    pinnedFrames: readonly ColumnFrame[];
+    scrollOffset: SharedValue<number>;
+    isLoading: boolean;
+    selectedColumnKey: number | null;
+  };
 
 /** The column titles. They follow the horizontal scroll offset on the UI thread. */
-export function GridHeader({
-  viewport,
+export const GridHeader = memo(function GridHeader({
+  pinnedFrames,
+  mountedFrames,
+  columnScale,
+  rowHeaderWidth,
+  pinnedWidth,
+  scrollingWidth,
   scrollOffset,
   isLoading,
   selectedColumnKey,
@@ -45,11 +54,7 @@ export function GridHeader({
       <Fragment key={frame.column.key}>
         <ColumnHeader frame={frame} isSelected={isSelected} onPress={onPressColumn} />
         {isSelected && onResizeColumn && (
-          <ColumnResizeHandle
-            frame={frame}
-            columnScale={viewport.columnScale}
-            onResize={onResizeColumn}
-          />
+          <ColumnResizeHandle frame={frame} columnScale={columnScale} onResize={onResizeColumn} />
         )}
       </Fragment>
     );
@@ -57,19 +62,19 @@ export function GridHeader({
 
   return (
     <View style={styles.header}>
-      <View style={[styles.corner, { width: viewport.rowHeaderWidth }]}>
+      <View style={[styles.corner, { width: rowHeaderWidth }]}>
         {isLoading && (
           <Animated.View entering={FadeIn.delay(durationsMs.normal)}>
             <ActivityIndicator aria-label="Loading cells" color={colors.accent} />
           </Animated.View>
         )}
       </View>
-      <View style={[styles.pinnedPane, { width: viewport.pinnedWidth }]}>
-        {viewport.frames.pinned.map(renderHeader)}
+      <View style={[styles.pinnedPane, { width: pinnedWidth }]}>
+        {pinnedFrames.map(renderHeader)}
       </View>
       <View style={styles.clip}>
-        <Animated.View style={[styles.pane, { width: viewport.scrollingWidth }, scrollStyle]}>
-          {viewport.mountedFrames.map(renderHeader)}
+        <Animated.View style={[styles.pane, { width: scrollingWidth }, scrollStyle]}>
+          {mountedFrames.map(renderHeader)}
           <IconButton
             icon="add"
             label="Add column"
@@ -82,7 +87,7 @@ export function GridHeader({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { height: ROW_HEIGHT, flexDirection: 'row', backgroundColor: colors.surfaceRaised },

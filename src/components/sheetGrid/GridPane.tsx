@@ -1,8 +1,9 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import {
   type ColumnFrame,
+  containsIndex,
   getFramesSpan,
   type IndexRange,
   ROW_HEIGHT,
@@ -11,44 +12,44 @@ import type { EditTarget } from '@/domain/sheets/edits';
 import type { CellAddress, CellWindow } from '@/domain/sheets/types';
 import { colors } from '@/theme';
 
-import type { CellHandlers } from './GridCell';
+import type { CellHandlers } from './CellButton';
 import { GridRow } from './GridRow';
 
 type GridPaneProps = CellHandlers & {
   width: number;
   /** The mounted columns. */
   frames: readonly ColumnFrame[];
+  interactiveFrames: readonly ColumnFrame[];
   rowKeys: readonly number[];
   /** The mounted rows. */
   rowRange: IndexRange;
-  visibleRowRange: IndexRange;
+  interactiveRowRange: IndexRange;
   cellWindow: CellWindow | undefined;
   bestTimeColumnKeysByRow: ReadonlyMap<number, readonly number[]>;
   selection: EditTarget | null;
   matches: readonly CellAddress[] | undefined;
 };
 
+const ColumnLine = memo(function ColumnLine({ frame }: { frame: ColumnFrame }): ReactNode {
+  return <View style={[styles.line, { left: frame.left + frame.width - 1 }]} />;
+});
+
 /** The pinned or the scrolling cells. Highlights lie behind the rows, so they re-render none. */
 export function GridPane({
   width,
   frames,
+  interactiveFrames,
   rowKeys,
   rowRange,
-  visibleRowRange,
+  interactiveRowRange,
   cellWindow,
   bestTimeColumnKeysByRow,
   selection,
   matches,
-  ...cellHandlers
+  onPressCell,
+  onLongPressCell,
 }: GridPaneProps): ReactNode {
   const mountedRowKeys = rowKeys.slice(rowRange.start, rowRange.end);
-  const deferredFrames = useDeferredValue(frames);
-
-  /** During horizontal scrolling, rows outside the window update at low priority. */
-  function getRowFrames(rowIndex: number): readonly ColumnFrame[] {
-    const isVisible = rowIndex >= visibleRowRange.start && rowIndex < visibleRowRange.end;
-    return isVisible ? frames : deferredFrames;
-  }
 
   /** Returns the mounted part of a cell, a row or a column, or null if there is none. */
   function findBounds({ row, col }: EditTarget): ViewStyle | null {
@@ -65,18 +66,11 @@ export function GridPane({
   }
 
   const selectionBounds = selection && findBounds(selection);
-  const lineBounds = {
-    top: rowRange.start * ROW_HEIGHT,
-    height: mountedRowKeys.length * ROW_HEIGHT,
-  };
 
   return (
     <View style={{ width, height: rowKeys.length * ROW_HEIGHT }}>
       {frames.map((frame) => (
-        <View
-          key={frame.column.key}
-          style={[styles.line, lineBounds, { left: frame.left + frame.width - 1 }]}
-        />
+        <ColumnLine key={frame.column.key} frame={frame} />
       ))}
       {matches?.map((match, index) => {
         const bounds = findBounds(match);
@@ -97,10 +91,14 @@ export function GridPane({
           key={row}
           row={row}
           rowIndex={rowRange.start + index}
-          frames={getRowFrames(rowRange.start + index)}
+          frames={frames}
+          interactiveFrames={
+            containsIndex(interactiveRowRange, rowRange.start + index) ? interactiveFrames : null
+          }
           cells={cellWindow?.[row]}
           bestTimeColumnKeys={bestTimeColumnKeysByRow.get(row)}
-          {...cellHandlers}
+          onPressCell={onPressCell}
+          onLongPressCell={onLongPressCell}
         />
       ))}
     </View>
@@ -108,7 +106,7 @@ export function GridPane({
 }
 
 const styles = StyleSheet.create({
-  line: { position: 'absolute', width: 1, backgroundColor: colors.divider },
+  line: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.divider },
   highlight: { position: 'absolute', backgroundColor: colors.accentTint },
   selectedCell: { borderWidth: 2, borderColor: colors.accent },
 });

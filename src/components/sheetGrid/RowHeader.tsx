@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ROW_HEIGHT } from '@/domain/grid/gridGeometry';
 
@@ -10,6 +10,7 @@ type RowHeaderProps = {
   row: number;
   rowIndex: number;
   isSelected: boolean;
+  isInteractive: boolean;
   onPress(row: number): void;
 };
 
@@ -17,20 +18,33 @@ export const RowHeader = memo(function RowHeader({
   row,
   rowIndex,
   isSelected,
+  isInteractive,
   onPress,
 }: RowHeaderProps): ReactNode {
   return (
-    <GridPressable
-      aria-label={`Row ${rowIndex + 1} options`}
-      testID={`row-header-${rowIndex}`}
-      style={[styles.header, { top: rowIndex * ROW_HEIGHT }]}
-      onPress={() => onPress(row)}
-    >
-      <AppText variant="caption" color={isSelected ? 'accentText' : 'onSurfaceMuted'}>
+    <View style={[styles.header, { top: rowIndex * ROW_HEIGHT }]}>
+      <AppText aria-hidden variant="caption" color={isSelected ? 'accentText' : 'onSurfaceMuted'}>
         {rowIndex + 1}
       </AppText>
-    </GridPressable>
+      {isInteractive && (
+        <GridPressable
+          aria-label={`Row ${rowIndex + 1} options`}
+          testID={`row-header-${rowIndex}`}
+          style={StyleSheet.absoluteFill}
+          onPress={() => onPress(row)}
+        />
+      )}
+    </View>
   );
 });
 
-const styles = StyleSheet.create({ header: { left: 0, right: 0, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  header: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: ROW_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

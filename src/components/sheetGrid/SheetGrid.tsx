@@ -1,13 +1,13 @@
 import { memo, type ReactNode, type Ref, useImperativeHandle } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useSharedValue } from 'react-native-reanimated';
 
-import { ROW_HEIGHT } from '@/domain/grid/gridGeometry';
+import { containsIndex, ROW_HEIGHT } from '@/domain/grid/gridGeometry';
 import type { EditTarget } from '@/domain/sheets/edits';
 import type { CellAddress, SheetLayout } from '@/domain/sheets/types';
 import { colors, sizes, spacing } from '@/theme';
 
-import type { CellHandlers } from './GridCell';
+import type { CellHandlers } from './CellButton';
 import { type ColumnHandlers, GridHeader } from './GridHeader';
 import { GridPane } from './GridPane';
 import { RowHeader } from './RowHeader';
@@ -47,13 +47,8 @@ export const SheetGrid = memo(function SheetGrid({
   ...columnHandlers
 }: SheetGridProps): ReactNode {
   const viewport = useGridViewport(sheet, selection);
-  const { frames, frameRange, rowRange, horizontalAxis, verticalAxis } = viewport;
-  const { isLoading, isError, refetch, ...content } = useGridContent(
-    sheet,
-    frames,
-    rowRange,
-    frameRange,
-  );
+  const { frames, rowRange, interactiveRowRange, horizontalAxis, verticalAxis } = viewport;
+  const { isLoading, isError, refetch, ...content } = useGridContent(sheet, viewport);
   const horizontalOffset = useSharedValue(0);
   useImperativeHandle(ref, () => ({ scrollToTop: () => verticalAxis.scrollToOffset(0) }));
 
@@ -62,7 +57,7 @@ export const SheetGrid = memo(function SheetGrid({
     ...content,
     rowKeys,
     rowRange,
-    visibleRowRange: viewport.visibleRowRange,
+    interactiveRowRange,
     selection,
     matches,
     onPressCell,
@@ -72,17 +67,18 @@ export const SheetGrid = memo(function SheetGrid({
   return (
     <View style={styles.fill} testID="sheet-grid">
       <GridHeader
-        viewport={viewport}
+        pinnedFrames={frames.pinned}
+        mountedFrames={viewport.mountedFrames}
+        columnScale={viewport.columnScale}
+        rowHeaderWidth={viewport.rowHeaderWidth}
+        pinnedWidth={viewport.pinnedWidth}
+        scrollingWidth={viewport.scrollingWidth}
         scrollOffset={horizontalOffset}
         isLoading={isLoading}
         selectedColumnKey={selection?.col ?? null}
         {...columnHandlers}
       />
-      <Animated.ScrollView
-        indicatorStyle="white"
-        style={styles.fill}
-        {...verticalAxis.scrollViewProps}
-      >
+      <ScrollView indicatorStyle="white" style={styles.fill} {...verticalAxis.scrollViewProps}>
         <View style={styles.body}>
           <View style={[styles.rowHeaders, { width: viewport.rowHeaderWidth }]}>
             {rowKeys.slice(rowRange.start, rowRange.end).map((row, index) => (
@@ -91,13 +87,19 @@ export const SheetGrid = memo(function SheetGrid({
                 row={row}
                 rowIndex={rowRange.start + index}
                 isSelected={row === selection?.row}
+                isInteractive={containsIndex(interactiveRowRange, rowRange.start + index)}
                 onPress={onPressRow}
               />
             ))}
           </View>
           {sheet.isFirstColumnPinned && (
             <View style={styles.pinnedPane}>
-              <GridPane width={viewport.pinnedWidth} frames={frames.pinned} {...paneProps} />
+              <GridPane
+                width={viewport.pinnedWidth}
+                frames={frames.pinned}
+                interactiveFrames={frames.pinned}
+                {...paneProps}
+              />
             </View>
           )}
           <Animated.ScrollView
@@ -113,6 +115,7 @@ export const SheetGrid = memo(function SheetGrid({
             <GridPane
               width={viewport.scrollingWidth}
               frames={viewport.mountedFrames}
+              interactiveFrames={viewport.interactiveFrames}
               {...paneProps}
             />
           </Animated.ScrollView>
@@ -127,7 +130,7 @@ export const SheetGrid = memo(function SheetGrid({
             onPress={onAddRow}
           />
         )}
-      </Animated.ScrollView>
+      </ScrollView>
       {rowKeys.length === 0 && (
         <View style={styles.emptyState}>
           <StateMessage

@@ -11,6 +11,7 @@ import {
   getRowRange,
   type IndexRange,
   ROW_HEIGHT,
+  type Span,
 } from '@/domain/grid/gridGeometry';
 import type { EditTarget } from '@/domain/sheets/edits';
 import type { SheetLayout } from '@/domain/sheets/types';
@@ -25,9 +26,13 @@ export type GridViewport = {
   frames: ColumnFrames;
   /** The mounted part of `frames.scrolling`. */
   mountedFrames: readonly ColumnFrame[];
-  frameRange: IndexRange;
+  /** The part of `mountedFrames` that has buttons. */
+  interactiveFrames: readonly ColumnFrame[];
+  loadedFrameRange: IndexRange;
+  loadedRowRange: IndexRange;
+  /** The mounted rows. */
   rowRange: IndexRange;
-  visibleRowRange: IndexRange;
+  interactiveRowRange: IndexRange;
   columnScale: number;
   rowHeaderWidth: number;
   pinnedWidth: number;
@@ -35,6 +40,11 @@ export type GridViewport = {
   horizontalAxis: ScrollAxis;
   verticalAxis: ScrollAxis;
 };
+
+function useFramesInSpan(frames: readonly ColumnFrame[], span: Span): readonly ColumnFrame[] {
+  const { start, end } = getFrameRange(span, frames);
+  return useMemo(() => frames.slice(start, end), [frames, start, end]);
+}
 
 /** Lays out the columns, decides which rows and columns are mounted, and reveals `selection`. */
 export function useGridViewport(
@@ -71,15 +81,17 @@ export function useGridViewport(
     selectedSpan: selectedRowSpan,
   });
 
-  const { start, end } = getFrameRange(horizontalAxis.mountedSpan, frames.scrolling);
-  const mountedFrames = useMemo(() => frames.scrolling.slice(start, end), [frames, start, end]);
+  const mountedFrames = useFramesInSpan(frames.scrolling, horizontalAxis.mountedSpan);
+  const interactiveFrames = useFramesInSpan(frames.scrolling, horizontalAxis.interactiveSpan);
 
   return {
     frames,
     mountedFrames,
-    frameRange: { start, end },
+    interactiveFrames,
+    loadedFrameRange: getFrameRange(horizontalAxis.loadedSpan, frames.scrolling),
+    loadedRowRange: getRowRange(verticalAxis.loadedSpan, rowKeys.length),
     rowRange: getRowRange(verticalAxis.mountedSpan, rowKeys.length),
-    visibleRowRange: getRowRange(verticalAxis.visibleSpan, rowKeys.length),
+    interactiveRowRange: getRowRange(verticalAxis.interactiveSpan, rowKeys.length),
     columnScale,
     rowHeaderWidth: sizes.touchTarget * (rowKeys.length < 1000 ? 1 : columnScale),
     pinnedWidth: getFramesSpan(frames.pinned).length,

@@ -6,6 +6,7 @@ import {
   getFrameRange,
   getRevealOffset,
   getRowRange,
+  intersectSpans,
 } from './gridGeometry';
 import { createColumn } from '../sheets/columns';
 
@@ -99,5 +100,14 @@ describe('getRevealOffset', () => {
     expect(getRevealOffset({ offset, length }, { offset: 1000, length: 400 }, 10_000)).toBe(
       expectedOffset,
     );
+  });
+});
+
+describe('intersectSpans', () => {
+  it.each([
+    ['overlapping', { offset: 150, length: 100 }, { offset: 150, length: 50 }],
+    ['disjoint', { offset: 210, length: 100 }, { offset: 0, length: 0 }],
+  ])('intersects %s spans', (_name, span, expectedSpan) => {
+    expect(intersectSpans({ offset: 100, length: 100 }, span)).toEqual(expectedSpan);
   });
 });

@@ -11,6 +11,9 @@ export type IndexRange = { start: number; end: number };
 /** An interval on one axis, in points. */
 export type Span = { offset: number; length: number };
 
+/** Intersects no row and no column. */
+export const EMPTY_SPAN: Span = { offset: 0, length: 0 };
+
 /** A column and its horizontal position within its pane. */
 export type ColumnFrame = { column: Column; left: number; width: number };
 
@@ -45,9 +48,23 @@ export function createColumnFrames(
 
 /** Returns the interval that consecutive `frames` cover. */
 export function getFramesSpan(frames: readonly ColumnFrame[]): Span {
-  if (frames.length === 0) return { offset: 0, length: 0 };
+  if (frames.length === 0) return EMPTY_SPAN;
   const lastFrame = frames[frames.length - 1];
   return { offset: frames[0].left, length: lastFrame.left + lastFrame.width - frames[0].left };
+}
+
+export function extendSpan({ offset, length }: Span, before: number, after: number): Span {
+  return { offset: offset - before, length: before + length + after };
+}
+
+export function intersectSpans(first: Span, second: Span): Span {
+  const offset = Math.max(first.offset, second.offset);
+  const end = Math.min(first.offset + first.length, second.offset + second.length);
+  return end > offset ? { offset, length: end - offset } : EMPTY_SPAN;
+}
+
+export function containsIndex({ start, end }: IndexRange, index: number): boolean {
+  return index >= start && index < end;
 }
 
 /** Returns the rows that intersect `span`. */

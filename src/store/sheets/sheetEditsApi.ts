@@ -6,9 +6,15 @@ import type { HistoryStack } from '@/domain/sheets/changes';
 import { type EditResult, isCellEdit, type SheetEdit } from '@/domain/sheets/edits';
 
 import { patchCachedWindows } from './patchCachedWindows';
-import { getSheetWriteTags } from './sheetsApi';
+import { getColumnValuesTag, getSheetWriteTags, type SheetTag } from './sheetsApi';
 import { createQueryFn, databaseApi } from '../databaseApi';
 import type { StoreContext } from '../types';
+
+function getEditTags(sheetId: string, edit: SheetEdit): SheetTag[] {
+  if (!isCellEdit(edit)) return getSheetWriteTags(sheetId);
+  const tags: SheetTag[] = [{ type: 'Cells', id: sheetId }, 'SheetList'];
+  return edit.kind === 'setCellValue' ? [...tags, getColumnValuesTag(sheetId, edit.col)] : tags;
+}
 
 /** Resolves to null if `stack` is empty. */
 async function commitHistoryStep(
@@ -47,10 +53,7 @@ export const sheetEditsApi = databaseApi.injectEndpoints({
         if (cell) dispatch(patchCachedWindows(sheetId, cell));
         return result;
       }),
-      invalidatesTags: (_result, _error, { sheetId, edit }) =>
-        isCellEdit(edit)
-          ? [{ type: 'Cells', id: sheetId }, 'SheetList']
-          : getSheetWriteTags(sheetId),
+      invalidatesTags: (_result, _error, { sheetId, edit }) => getEditTags(sheetId, edit),
     }),
 
     undoSheetEdit: build.mutation<EditResult | null, string>({

@@ -21,7 +21,7 @@ import type {
 
 import { createQueryFn, databaseApi } from '../databaseApi';
 
-export type SheetTag = 'SheetList' | { type: 'Sheet' | 'Cells'; id: string };
+export type SheetTag = 'SheetList' | { type: 'Sheet' | 'Cells' | 'ColumnValues'; id: string };
 
 /**
  * Returns the tags that a write to the sheet invalidates. The edit of a single cell is the one
@@ -29,6 +29,14 @@ export type SheetTag = 'SheetList' | { type: 'Sheet' | 'Cells'; id: string };
  */
 export function getSheetWriteTags(sheetId: string): SheetTag[] {
   return [{ type: 'Sheet', id: sheetId }, { type: 'Cells', id: sheetId }, 'SheetList'];
+}
+
+/**
+ * Returns the tag that the edit of a single value in the column invalidates. A query that derives
+ * from known columns provides their tags and the Sheet tag instead of the Cells tag.
+ */
+export function getColumnValuesTag(sheetId: string, columnKey: number): SheetTag {
+  return { type: 'ColumnValues', id: `${sheetId}/${columnKey}` };
 }
 
 export const sheetsApi = databaseApi.injectEndpoints({
@@ -47,8 +55,8 @@ export const sheetsApi = databaseApi.injectEndpoints({
     }),
 
     getCellWindow: build.query<CellWindow, { sheetId: string } & WindowKeys>({
-      queryFn: createQueryFn(({ sheetId, ...keys }, { database }) =>
-        database.read((session) => readCellWindow(session, sheetId, keys)),
+      queryFn: createQueryFn(async ({ sheetId, ...keys }, { database }) =>
+        Object.freeze(await database.read((session) => readCellWindow(session, sheetId, keys))),
       ),
       // No Cells tag: the edit of a single cell patches the cached windows instead.
       providesTags: (_window, _error, { sheetId }) => [{ type: 'Sheet', id: sheetId }],

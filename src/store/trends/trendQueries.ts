@@ -15,7 +15,7 @@ import { listEventBests } from '@/domain/trends/statistics';
 import { createTrendPoints, sortChronologically } from '@/domain/trends/trendPoints';
 import type { FieldColumns, TrendPoint } from '@/domain/trends/types';
 
-// The highlight is read again after every edit, so its work is bounded at any sheet size.
+// The highlight is read again after every edit of a time, so its work is bounded at any sheet size.
 const MAX_HIGHLIGHTED_COLUMN_COUNT = 12;
 const MAX_HIGHLIGHT_CELL_COUNT = 2 * MAX_ROW_COUNT;
 
@@ -33,6 +33,12 @@ export type Trend = {
   fields: FieldColumns;
   /** Of every event, in chronological order. */
   points: readonly TrendPoint[];
+};
+
+export type BestTimes = {
+  cells: CellAddress[];
+  /** The columns whose values can change `cells`. */
+  inputColumnKeys: number[];
 };
 
 async function readColumns(
@@ -62,21 +68,23 @@ export async function readTrend(
 }
 
 /** Returns the cell of each event's best time, in as many result columns as the limits allow. */
-export async function listBestTimeCells(session: Session, sheetId: string): Promise<CellAddress[]> {
-  const { resultColumns, fields } = await readColumns(session, sheetId);
+export async function readBestTimes(session: Session, sheetId: string): Promise<BestTimes> {
+  const { columns, resultColumns, fields } = await readColumns(session, sheetId);
   const rowCount = await countRows(session, sheetId);
   const columnCount = Math.min(
     MAX_HIGHLIGHTED_COLUMN_COUNT,
     Math.floor(MAX_HIGHLIGHT_CELL_COUNT / Math.max(1, rowCount)),
   );
+  const highlightedColumns = resultColumns.slice(0, columnCount);
 
   const cells: CellAddress[] = [];
-  for (const timeColumn of resultColumns.slice(0, columnCount)) {
+  for (const timeColumn of highlightedColumns) {
     const rows = await listBestTimeCandidates(session, sheetId, { timeColumn, fields });
     const points = createTrendPoints(rows);
     cells.push(...listEventBests(points).map(({ row }) => ({ row, col: timeColumn.key })));
   }
-  return cells;
+  const inputColumns = [...highlightedColumns, ...getInspectedColumns(columns)];
+  return { cells, inputColumnKeys: [...inputColumns.map(({ key }) => key), ...fields.event] };
 }
 
 export async function readSparkline(session: Session, sheetId: string): Promise<Sparkline | null> {

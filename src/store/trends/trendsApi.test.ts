@@ -24,8 +24,9 @@ async function getPoints(sheetId: string, overrides: ColumnOverrides = {}) {
   return (await app.store.dispatch(request).unwrap())?.points;
 }
 
-function getBestTimeCells(sheetId: string) {
-  return app.store.dispatch(endpoints.getBestTimeCells.initiate(sheetId)).unwrap();
+async function getBestTimeCells(sheetId: string) {
+  const { cells } = await app.store.dispatch(endpoints.getBestTimes.initiate(sheetId)).unwrap();
+  return cells;
 }
 
 function getSparkline(sheetId: string) {
@@ -108,7 +109,7 @@ describe('getTrend', () => {
   });
 });
 
-describe('getBestTimeCells', () => {
+describe('getBestTimes', () => {
   const columns = [
     createRoleColumn('event'),
     createRoleColumn('time'),
@@ -138,6 +139,44 @@ describe('getBestTimeCells', () => {
     await editTestSheet(app, sheet.id, edit);
 
     expect(await getBestTimeCells(sheet.id)).toEqual([{ row: 1, col: 2 }]);
+  });
+
+  it('follows a row that is moved to another event', async () => {
+    const sheet = await addTestSheet(app, { columns, rows: rows.slice(0, 2) });
+    await getBestTimeCells(sheet.id);
+    const edit = { kind: 'setCellValue', row: 1, col: 1, value: '110 m', type: 'text' } as const;
+
+    await editTestSheet(app, sheet.id, edit);
+
+    expect(await getBestTimeCells(sheet.id)).toEqual([
+      { row: 1, col: 2 },
+      { row: 2, col: 2 },
+    ]);
+  });
+
+  it('includes a text column once a time is entered in it', async () => {
+    const sheet = await addTestSheet(app, { columns: SHEET_TEMPLATES.blank.columns, rows: [[]] });
+    await getBestTimeCells(sheet.id);
+    const edit = { kind: 'setCellValue', row: 1, col: 3, value: '12.34', type: 'time' } as const;
+
+    await editTestSheet(app, sheet.id, edit);
+
+    expect(await getBestTimeCells(sheet.id)).toEqual([{ row: 1, col: 3 }]);
+  });
+
+  it.each([
+    ['a comment', { kind: 'setCellComment', row: 1, col: 2, comment: 'Headwind' }],
+    ['a gap', { kind: 'setCellValue', row: 1, col: 3, value: '0.1', type: 'time' }],
+  ] as const)('is not read again after the edit of %s', async (_name, edit) => {
+    const sheet = await addTestSheet(app, { columns, rows });
+    await getBestTimeCells(sheet.id);
+    const getRequestId = () =>
+      endpoints.getBestTimes.select(sheet.id)(app.store.getState()).requestId;
+    const firstRequestId = getRequestId();
+
+    await editTestSheet(app, sheet.id, edit);
+
+    expect(getRequestId()).toBe(firstRequestId);
   });
 
   it('finds the lowest time among any mix of canonical and typed times', async () => {

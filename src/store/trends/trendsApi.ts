@@ -1,14 +1,15 @@
-import type { CellAddress } from '@/domain/sheets/types';
 import type { Sparkline } from '@/domain/trends/sparkline';
 
 import { createQueryFn, databaseApi } from '../databaseApi';
 import {
+  type BestTimes,
   type ColumnOverrides,
-  listBestTimeCells,
+  readBestTimes,
   readSparkline,
   readTrend,
   type Trend,
 } from './trendQueries';
+import { getColumnValuesTag } from '../sheets/sheetsApi';
 
 export const trendsApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -21,11 +22,19 @@ export const trendsApi = databaseApi.injectEndpoints({
       structuralSharing: false,
     }),
 
-    getBestTimeCells: build.query<CellAddress[], string>({
+    getBestTimes: build.query<BestTimes, string>({
       queryFn: createQueryFn((sheetId, { database }) =>
-        database.read((session) => listBestTimeCells(session, sheetId)),
+        database.read((session) => readBestTimes(session, sheetId)),
       ),
-      providesTags: (_cells, _error, sheetId) => [{ type: 'Cells', id: sheetId }],
+      providesTags: (bestTimes, _error, sheetId) =>
+        bestTimes
+          ? [
+              { type: 'Sheet', id: sheetId },
+              ...bestTimes.inputColumnKeys.map((columnKey) =>
+                getColumnValuesTag(sheetId, columnKey),
+              ),
+            ]
+          : [{ type: 'Cells', id: sheetId }],
     }),
 
     getSparkline: build.query<Sparkline | null, string>({
@@ -37,4 +46,4 @@ export const trendsApi = databaseApi.injectEndpoints({
   }),
 });
 
-export const { useGetBestTimeCellsQuery, useGetSparklineQuery, useGetTrendQuery } = trendsApi;
+export const { useGetBestTimesQuery, useGetSparklineQuery, useGetTrendQuery } = trendsApi;
