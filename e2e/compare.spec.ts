@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
 
+import { readClipReference } from '@dev/testing/numberedClips';
+
 import { selectSampleSprints, startComparison } from './support/compare';
 import { loadSampleData } from './support/devMenu';
 import { importClip } from './support/importClip';
 import { addMarker } from './support/markerEditor';
-import { readClipReference, readFrameNumber } from './support/numberedClips';
 import { completePurchase, purchasePremium } from './support/purchasePremium';
+import { readFrameNumber } from './support/readFrameNumber';
 import { expect, test } from './support/test';
 
 async function openPickerWithSamples(page: Page) {

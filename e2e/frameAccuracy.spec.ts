@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { NUMBERED_CLIP_NAMES, readClipReference } from '@dev/testing/numberedClips';
+
 import { importClip } from './support/importClip';
 import { dragBy, getScrubPosition, readFrameIndex } from './support/markerEditor';
-import { NUMBERED_CLIP_NAMES, readClipReference, readFrameNumber } from './support/numberedClips';
+import { readFrameNumber } from './support/readFrameNumber';
 import { expect, test } from './support/test';
 
 const START_FRAME_INDEX = 2;

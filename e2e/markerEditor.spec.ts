@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { importClip } from './support/importClip';
 import { addMarker, dragBy, readFrameIndex, seekToFrame } from './support/markerEditor';
-import { readFrameNumber } from './support/numberedClips';
+import { readFrameNumber } from './support/readFrameNumber';
 import { expect, test } from './support/test';
 
 const CLIP_60_FPS = 'numbered/constant-60fps.mp4';

@@ -11,7 +11,7 @@ import { videosApi } from '@/store/videos/videosApi';
 
 import { activatePremium } from './activatePremium';
 import { createFourChunkClip } from './createFourChunkClip';
-import { createTestServices, relaunchServices } from './createTestServices';
+import { createTestServices } from './createTestServices';
 import { startTestApp, type TestApp } from './startTestApp';
 import type { InjectedFailure } from '../fakes/FakeServer';
 
@@ -33,12 +33,6 @@ export async function enableBackup(app: TestApp) {
 export async function startBackupApp(services = createTestServices()) {
   const app = await startTestApp(services);
   await enableBackup(app);
-  return app;
-}
-
-export async function relaunchApp({ services }: TestApp) {
-  const app = await startTestApp(relaunchServices(services));
-  await advanceQueue();
   return app;
 }
 

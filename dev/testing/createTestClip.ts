@@ -1,24 +1,19 @@
 import type { CompareClip } from '@/domain/compare/compareClip';
 
-/** Creates a constant-rate clip in memory. Each of `marks` is [kind, timeMs, label?]. */
+import { createTestMarkers } from './testMarkers';
+
+/** Creates a CompareClip without a file. Its start marker is on the first frame. */
 export function createTestClip({
   fps = 60,
   frameCount = 600,
   slowMotionFactor = 1,
   frameTable = Array.from({ length: frameCount }, (_value, index) => (index * 1000) / fps),
-  marks = [],
+  markerFields = [],
 } = {}) {
-  const markers = [['start', 0], ...marks].map(([kind, timeMs, label = null], order) => ({
-    id: `marker-${order}`,
-    kind,
-    timeMs,
-    label,
-    order,
-  }));
   return {
     video: { fps, slowMotionFactor },
     frameTable,
-    markers,
+    markers: createTestMarkers([['start', 0], ...markerFields]),
     startFrameIndex: 0,
   } as CompareClip;
 }

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { insertMarkers, listMarkers } from '@/database/markerRepository';
+import { listMarkers } from '@/database/markerRepository';
 import type { Video } from '@/domain/video/types';
 
 import { addTestVideo } from './addTestVideo';
 import { renderApp } from './renderApp';
 import { startTestApp } from './startTestApp';
-import { createTestMarkers, type MarkerFields } from './testMarkers';
+import { addTestMarkers, type MarkerFields } from './testMarkers';
 
 type EditorOptions = {
   clipName?: string;
@@ -22,8 +22,7 @@ export async function renderMarkerEditor(
 ) {
   const app = await startTestApp();
   const video = await addTestVideo(app, clipName, overrides);
-  const markers = createTestMarkers(markerFields, video.id);
-  await app.database.write((session) => insertMarkers(session, markers));
+  const markers = await addTestMarkers(app, video.id, markerFields);
 
   const query = createQuery?.(markers.map(({ id }) => id)) ?? '';
   const view = await renderApp(`/video/${video.id}${query}`, app.services);

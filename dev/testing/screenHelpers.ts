@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { type Href, router } from 'expo-router';
 
 import { createTestServices } from './createTestServices';
@@ -10,6 +10,15 @@ export function advanceTime(durationMs: number) {
 
 export function getButton(name: string | RegExp) {
   return screen.getByRole('button', { name });
+}
+
+export function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
+/** Waits for the control to appear, then presses it. */
+export async function pressControl(role: string, name: string | RegExp) {
+  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 /** Opens `href` on top of the Videos tab, so that the screen can go back. */

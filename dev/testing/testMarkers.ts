@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { insertMarkers } from '@/database/markerRepository';
 import type { Marker, MarkerKind } from '@/domain/timing/types';
+
+import { type TestApp } from './startTestApp';
 
 export type MarkerFields = [kind: MarkerKind, timeMs: number, label?: string];
 
@@ -14,6 +17,16 @@ export function createTestMarkers(markerFields: MarkerFields[], videoId = 'video
     label,
     order,
   }));
+}
+
+export async function addTestMarkers(
+  { database }: TestApp,
+  videoId: string,
+  markerFields: MarkerFields[],
+) {
+  const markers = createTestMarkers(markerFields, videoId);
+  await database.write((session) => insertMarkers(session, markers));
+  return markers;
 }
 
 /** Returns a start at 0, then finishes that cycle over 500 consecutive frames of a 50 fps clip. */

@@ -1,20 +1,13 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { activatePremium } from '@dev/testing/activatePremium';
+import { startPremiumApp } from '@dev/testing/activatePremium';
 import { addTestVideo } from '@dev/testing/addTestVideo';
 import { renderApp } from '@dev/testing/renderApp';
 import { addMarkedSprints, renderComparison } from '@dev/testing/renderComparison';
-import { startTestApp } from '@dev/testing/startTestApp';
+import { getButton } from '@dev/testing/screenHelpers';
 
 const readElapsedTimes = () =>
   screen.getAllByTestId('elapsed-time').map((text) => text.props.children);
-const getButton = (name) => screen.getByRole('button', { name });
-
-async function startPremiumApp() {
-  const app = await startTestApp();
-  await activatePremium(app);
-  return app;
-}
 
 async function stepSecondPlayerAlone(user) {
   await user.press(screen.getByRole('switch'));

@@ -1,13 +1,11 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { renderMarkerEditor } from '@dev/testing/renderMarkerEditor';
+import { advanceTime, findButton } from '@dev/testing/screenHelpers';
 import type { MarkerFields } from '@dev/testing/testMarkers';
 
 const START: MarkerFields = ['start', 1000];
 const FINISH: MarkerFields = ['finish', 3000];
-
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTime(durationMs));
 
 describe('adding', () => {
   it('saves the start on the current frame with one press', async () => {

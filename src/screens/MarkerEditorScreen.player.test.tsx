@@ -6,6 +6,7 @@ import * as resultRows from '@/components/markerEditor/resultRows';
 import { getVideo } from '@/database/videoRepository';
 import { renderApp } from '@dev/testing/renderApp';
 import { renderMarkerEditor } from '@dev/testing/renderMarkerEditor';
+import { advanceTime, getButton } from '@dev/testing/screenHelpers';
 import { generateMarkerFields, type MarkerFields } from '@dev/testing/testMarkers';
 
 const RACE: MarkerFields[] = [
@@ -15,8 +16,6 @@ const RACE: MarkerFields[] = [
 
 const getElapsedTime = () => screen.getByTestId('elapsed-time');
 const getFrameDetails = () => screen.getByTestId('frame-details');
-const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTime(durationMs));
 
 describe('moving through the clip', () => {
   it('steps one frame per press', async () => {

@@ -1,14 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { activatePremium } from '@dev/testing/activatePremium';
+import { activatePremium, startPremiumApp } from '@dev/testing/activatePremium';
 import { addTestSheet } from '@dev/testing/addTestSheet';
 import { createTestServices, relaunchServices } from '@dev/testing/createTestServices';
 import { renderApp } from '@dev/testing/renderApp';
+import { findButton } from '@dev/testing/screenHelpers';
 import { startTestApp } from '@dev/testing/startTestApp';
-
-function findButton(name: string) {
-  return screen.findByRole('button', { name });
-}
 
 it('subscribes for a year by default', async () => {
   const { user } = await renderApp('/premium');
@@ -81,8 +78,7 @@ it('loads the products when the network returns', async () => {
 });
 
 it('asks a subscriber who was offline for 7 days to connect', async () => {
-  const app = await startTestApp();
-  await activatePremium(app);
+  const app = await startPremiumApp();
   app.services.faults.setActive('offline');
   app.services.clock.shiftWallTime(7 * 24 * 60 * 60 * 1000);
 

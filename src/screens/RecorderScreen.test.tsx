@@ -127,20 +127,33 @@ describe('camera controls', () => {
     expect(getButton('Start recording')).toBeEnabled();
   });
 
-  it('keeps the screen awake and pauses uploads', async () => {
-    const { services, store } = await openRecorder();
+  it('keeps the screen awake', async () => {
+    const { services } = await openRecorder();
 
     expect(services.keepAwake.lockCount).toBe(1);
+  });
+
+  it('pauses uploads', async () => {
+    const { store } = await openRecorder();
+
     expect(selectIsTimingActive(store.getState())).toBe(true);
   });
 
-  it('releases the camera and the screen lock while another screen is on top', async () => {
+  it('releases the camera while another screen is on top', async () => {
     const { services } = await openRecorder();
 
     await act(() => router.navigate('/premium'));
     await advanceTime(1000);
 
     expect(services.camera.previewProps).toBeNull();
+  });
+
+  it('releases the keep-awake lock while another screen is on top', async () => {
+    const { services } = await openRecorder();
+
+    await act(() => router.navigate('/premium'));
+    await advanceTime(1000);
+
     expect(services.keepAwake.lockCount).toBe(0);
   });
 });

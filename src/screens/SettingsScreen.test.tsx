@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { CLIP_DIRECTORY, THUMBNAIL_DIRECTORY } from '@/domain/video/clipPaths';
 import { YEARLY_PRODUCT_ID } from '@dev/fakes/FakeBilling';
-import { activatePremium } from '@dev/testing/activatePremium';
+import { startPremiumApp } from '@dev/testing/activatePremium';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { renderApp } from '@dev/testing/renderApp';
 import { startTestApp } from '@dev/testing/startTestApp';
@@ -25,8 +25,7 @@ it('restores a subscription from the store account', async () => {
 });
 
 it('offers Restore to a subscriber', async () => {
-  const app = await startTestApp();
-  await activatePremium(app);
+  const app = await startPremiumApp();
 
   await renderApp('/settings', app.services);
 

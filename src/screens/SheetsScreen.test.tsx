@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { findSheetLayout, listSheets } from '@/database/sheets/sheetRepository';
 import { addTestSheet, readTestSheet, type TestSheet } from '@dev/testing/addTestSheet';
 import { renderApp } from '@dev/testing/renderApp';
+import { pressControl } from '@dev/testing/screenHelpers';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
 const SEASON = { name: '100 m season', rows: [['Maya'], ['Jonas']] };
@@ -11,10 +12,6 @@ async function renderSheets(testSheets: TestSheet[] = []) {
   const app = await startTestApp();
   for (const testSheet of testSheets) await addTestSheet(app, testSheet);
   return renderApp('/sheets', app.services);
-}
-
-async function pressControl(role: string, name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 async function chooseMenuItem(name: string) {

@@ -4,6 +4,7 @@ import { createRoleColumn } from '@/domain/sheets/columns';
 import { SHEET_TEMPLATES } from '@/domain/sheets/templates';
 import { addTestSheet, type TestSheet } from '@dev/testing/addTestSheet';
 import { renderApp } from '@dev/testing/renderApp';
+import { pressControl } from '@dev/testing/screenHelpers';
 import { startTestApp } from '@dev/testing/startTestApp';
 
 const SEASON: TestSheet = {
@@ -32,11 +33,7 @@ const SQUAD: TestSheet = {
 async function renderTrends(sheet: TestSheet) {
   const app = await startTestApp();
   const { id } = await addTestSheet(app, sheet);
-  const view = await renderApp(`/sheet/${id}/trends`, app.services);
-  async function pressControl(role: string, name: string | RegExp) {
-    await view.user.press(await screen.findByRole(role, { name }));
-  }
-  return { ...view, pressControl };
+  return renderApp(`/sheet/${id}/trends`, app.services);
 }
 
 function findHeadline() {
@@ -44,7 +41,7 @@ function findHeadline() {
 }
 
 it("shows an athlete's best, latest, average and count in the latest event", async () => {
-  const { pressControl } = await renderTrends(SEASON);
+  await renderTrends(SEASON);
 
   await pressControl('button', 'Maya');
 
@@ -66,7 +63,7 @@ it('lists the best time of each athlete with its source', async () => {
 });
 
 it('switches to another event', async () => {
-  const { pressControl } = await renderTrends(SEASON);
+  await renderTrends(SEASON);
 
   await pressControl('button', 'Event, 100 m');
   await pressControl('radio', '400 m');
@@ -75,7 +72,7 @@ it('switches to another event', async () => {
 });
 
 it('filters out manual times', async () => {
-  const { pressControl } = await renderTrends(SEASON);
+  await renderTrends(SEASON);
 
   await pressControl('button', /^Timing/);
   await pressControl('radio', 'Video');
@@ -84,7 +81,7 @@ it('filters out manual times', async () => {
 });
 
 it('offers to clear filters that match no time', async () => {
-  const { pressControl } = await renderTrends(SEASON);
+  await renderTrends(SEASON);
   await pressControl('button', 'Maya');
   await pressControl('button', /^Timing/);
   await pressControl('radio', 'Manual');
@@ -95,7 +92,7 @@ it('offers to clear filters that match no time', async () => {
 });
 
 it('charts another time column', async () => {
-  const { pressControl } = await renderTrends(SEASON);
+  await renderTrends(SEASON);
 
   await pressControl('button', 'Chart options');
   await pressControl('menuitem', 'Time column');
@@ -115,7 +112,7 @@ it('opens the row of a point through accessibility actions', async () => {
 });
 
 it('finds one of many athletes by searching', async () => {
-  const { user, pressControl } = await renderTrends(SQUAD);
+  const { user } = await renderTrends(SQUAD);
   await pressControl('button', 'Athlete, Everyone');
 
   await user.paste(await screen.findByLabelText('Search'), 'runner12');
@@ -125,7 +122,7 @@ it('finds one of many athletes by searching', async () => {
 });
 
 it('shows more than ten best times on request', async () => {
-  const { pressControl } = await renderTrends(SQUAD);
+  await renderTrends(SQUAD);
   expect(await screen.findAllByTestId('best-time')).toHaveLength(10);
 
   await pressControl('button', 'Show more');
@@ -146,7 +143,7 @@ it.each([
 
 it('charts a text column once the user chooses it as the time column', async () => {
   const { columns } = SHEET_TEMPLATES.blank;
-  const { pressControl } = await renderTrends({ columns, rows: [['Maya', '12,34']] });
+  await renderTrends({ columns, rows: [['Maya', '12,34']] });
 
   await pressControl('button', 'Choose a column');
   await pressControl('radio', 'Column 2');

@@ -7,6 +7,7 @@ import { duplicateVideo } from '@dev/sampleData/duplicateVideo';
 import { addTestVideo } from '@dev/testing/addTestVideo';
 import { TEST_START_TIME_MS } from '@dev/testing/createTestServices';
 import { renderApp } from '@dev/testing/renderApp';
+import { findButton } from '@dev/testing/screenHelpers';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
 import { addRaceMarkers, listStoredPaths } from '@dev/testing/videoLibrary';
 
@@ -20,7 +21,6 @@ beforeEach(async () => {
 });
 
 const renderVideos = () => renderApp('/', app.services);
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 
 describe('without videos', () => {
   it.each([
@@ -75,23 +75,34 @@ describe('import', () => {
     expect(getPathname()).toMatch(/^\/video\//);
   });
 
-  it('names the cause of a failure and clears the picker cache', async () => {
+  it('names the cause of a failure', async () => {
     await pickClip('invalid/empty.mp4');
 
     expect(await screen.findByText('This file is empty. It holds no video.')).toBeOnTheScreen();
+  });
+
+  it('clears the picker cache after a failure', async () => {
+    await pickClip('invalid/empty.mp4');
+    await screen.findByText('Could not import this video');
+
     expect(app.services.videoPicker.hasCachedCopy).toBe(false);
   });
 
-  it('shows progress and ignores a second tap while the picker is busy', async () => {
-    const pickVideo = jest
-      .spyOn(app.services.videoPicker, 'pickVideo')
-      .mockReturnValue(new Promise(() => {}));
+  it('shows progress while the picker is busy', async () => {
+    jest.spyOn(app.services.videoPicker, 'pickVideo').mockReturnValue(new Promise(() => {}));
+
+    await pickClip(CLIP_NAME);
+
+    expect(screen.getByRole('progressbar', { name: 'Import progress' })).toBeOnTheScreen();
+  });
+
+  it('ignores a second tap while the picker is busy', async () => {
+    jest.spyOn(app.services.videoPicker, 'pickVideo').mockReturnValue(new Promise(() => {}));
     const { user } = await pickClip(CLIP_NAME);
 
     await user.press(screen.getByTestId('import-video'));
 
-    expect(screen.getByRole('progressbar', { name: 'Import progress' })).toBeOnTheScreen();
-    expect(pickVideo).toHaveBeenCalledTimes(1);
+    expect(app.services.videoPicker.pickVideo).toHaveBeenCalledTimes(1);
   });
 
   it('does not navigate if the user has left the screen', async () => {

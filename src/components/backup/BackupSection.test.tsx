@@ -2,17 +2,16 @@ import { act, screen } from '@testing-library/react-native';
 
 import { storeEntitlement } from '@/store/entitlement/entitlementThunks';
 import { IDENTITY_STORAGE_KEY } from '@/store/identity/identityThunks';
-import { activatePremium } from '@dev/testing/activatePremium';
+import { startPremiumApp } from '@dev/testing/activatePremium';
 import {
   addFourChunkVideo,
   advanceQueue,
   getRecoveryCode,
-  relaunchApp,
   startBackupApp,
 } from '@dev/testing/backupTesting';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { renderApp } from '@dev/testing/renderApp';
-import { startTestApp } from '@dev/testing/startTestApp';
+import { relaunchApp } from '@dev/testing/startTestApp';
 
 it('sends nothing while Settings is open with backup off', async () => {
   const { services } = await renderApp('/settings');
@@ -33,8 +32,7 @@ it('opens the purchase screen when a free user turns backup on', async () => {
 });
 
 it('shows the backed-up videos and the cloud usage after backup is turned on', async () => {
-  const app = await startTestApp();
-  await activatePremium(app);
+  const app = await startPremiumApp();
   await addFourChunkVideo(app);
   const { user } = await renderApp('/settings', app.services);
 

@@ -4,6 +4,7 @@ import { activatePremium } from '@dev/testing/activatePremium';
 import { addTestSheet } from '@dev/testing/addTestSheet';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { renderApp } from '@dev/testing/renderApp';
+import { pressControl } from '@dev/testing/screenHelpers';
 import { startTestApp } from '@dev/testing/startTestApp';
 
 const EXPORT_PATH = 'media/temporary/100 m season 2027-01-09.csv';
@@ -13,10 +14,8 @@ async function pressExport({ isPremium = true, services = createTestServices() }
   if (isPremium) await activatePremium(testApp);
   const { id } = await addTestSheet(testApp, { rows: [['Maya', '2027-01-09', '1:02.340']] });
   const app = await renderApp(`/sheet/${id}`, services);
-  const pressControl = async (role: string, name: string | RegExp) =>
-    app.user.press(await screen.findByRole(role, { name }));
   await pressControl('button', 'Export CSV');
-  return { ...app, pressControl };
+  return app;
 }
 
 it('opens the purchase screen for a free user', async () => {
@@ -27,7 +26,7 @@ it('opens the purchase screen for a free user', async () => {
 });
 
 it('continues to the export after a purchase', async () => {
-  const { pressControl } = await pressExport({ isPremium: false });
+  await pressExport({ isPremium: false });
 
   await pressControl('button', 'Subscribe');
 
@@ -37,7 +36,7 @@ it('continues to the export after a purchase', async () => {
 it("exports in the phone's locale and the chosen time format", async () => {
   const services = createTestServices();
   services.locale.decimalMark = ',';
-  const { pressControl } = await pressExport({ services });
+  await pressExport({ services });
 
   await pressControl('radio', 'Plain seconds, 62,340');
   await pressControl('button', 'Share CSV');
@@ -49,7 +48,7 @@ it("exports in the phone's locale and the chosen time format", async () => {
 });
 
 it('shares nothing after Cancel', async () => {
-  const { pressControl, services } = await pressExport();
+  const { services } = await pressExport();
   const pendingWrite = Promise.withResolvers<void>();
   jest.spyOn(services.files, 'appendBytes').mockReturnValue(pendingWrite.promise);
   await pressControl('button', 'Share CSV');
@@ -63,7 +62,7 @@ it('shares nothing after Cancel', async () => {
 });
 
 it('shows an error when the file cannot be written', async () => {
-  const { pressControl, services } = await pressExport();
+  const { services } = await pressExport();
   jest.spyOn(services.files, 'appendBytes').mockRejectedValue(new Error('ENOSPC'));
 
   await pressControl('button', 'Share CSV');

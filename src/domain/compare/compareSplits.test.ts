@@ -2,11 +2,14 @@ import { createTestClip } from '@dev/testing/createTestClip';
 
 import { compareSplits } from './compareSplits';
 
-const compareMarks = (firstMarks, secondMarks) =>
-  compareSplits([createTestClip({ marks: firstMarks }), createTestClip({ marks: secondMarks })]);
+const compareMarkerFields = (firstFields, secondFields) =>
+  compareSplits([
+    createTestClip({ markerFields: firstFields }),
+    createTestClip({ markerFields: secondFields }),
+  ]);
 
 it('returns B minus A for each lap time and the finish time', () => {
-  const [{ splits }] = compareMarks(
+  const [{ splits }] = compareMarkerFields(
     [
       ['lap', 2000],
       ['finish', 4450],
@@ -25,7 +28,7 @@ it('returns B minus A for each lap time and the finish time', () => {
 });
 
 it('pairs equal labels before pairing by finish order', () => {
-  const comparisons = compareMarks(
+  const comparisons = compareMarkerFields(
     [
       ['finish', 1000, 'Maya'],
       ['finish', 2000, 'Jonas'],
@@ -43,15 +46,15 @@ it('pairs equal labels before pairing by finish order', () => {
 });
 
 it('returns no difference for a time that only one clip has', () => {
-  const [{ splits }] = compareMarks([], [['lap', 2000]]);
+  const [{ splits }] = compareMarkerFields([], [['lap', 2000]]);
 
   expect(splits).toEqual([{ lapNumber: 1, timesMs: [null, 2000], differenceMs: null }]);
 });
 
 it('compares a slow-motion clip in real time', () => {
   const [{ splits }] = compareSplits([
-    createTestClip({ marks: [['finish', 300]] }),
-    createTestClip({ marks: [['finish', 2000]], slowMotionFactor: 8 }),
+    createTestClip({ markerFields: [['finish', 300]] }),
+    createTestClip({ markerFields: [['finish', 2000]], slowMotionFactor: 8 }),
   ]);
 
   expect(splits[0].differenceMs).toBe(-50);

@@ -1,30 +1,28 @@
 import * as fc from 'fast-check';
 
+import { createTestColumns } from '@dev/testing/createTestColumns';
+
 import { mergeMappings, resolveMapping } from './mapping';
 import type { ColumnTarget, ResultField } from './types';
-import { createColumn, createRoleColumn } from '../sheets/columns';
+import { createRoleColumn } from '../sheets/columns';
 import type { ColumnDefinition } from '../sheets/types';
-
-function createColumns(...definitions: ColumnDefinition[]) {
-  return definitions.map((definition, index) => createColumn(definition, index + 1, index));
-}
 
 describe('resolveMapping', () => {
   it('prefers a renamed column with the role to a column with the title', () => {
-    const columns = createColumns(
+    const columns = createTestColumns([
       { title: 'Time', type: 'time' },
       { ...createRoleColumn('time'), title: 'Zeit' },
-    );
+    ]);
     expect(resolveMapping(['time'], columns, {})).toEqual({ time: 2 });
   });
 
   it('prefers the preferred column to the column with the role', () => {
-    const columns = createColumns(createRoleColumn('time'), { title: 'Final', type: 'time' });
+    const columns = createTestColumns([createRoleColumn('time'), { title: 'Final', type: 'time' }]);
     expect(resolveMapping(['time'], columns, { time: 2 })).toEqual({ time: 2 });
   });
 
   it('falls back to the role if the preferred column was deleted', () => {
-    const columns = createColumns(createRoleColumn('time'));
+    const columns = createTestColumns([createRoleColumn('time')]);
     expect(resolveMapping(['time'], columns, { time: 7 })).toEqual({ time: 1 });
   });
 
@@ -35,21 +33,23 @@ describe('resolveMapping', () => {
     ['split 2', 'time', 'lap2'],
     ['Lap', 'time', 'lap1'],
   ] as const)('matches title %j of type %s to %s', (title, type, field) => {
-    expect(resolveMapping([field], createColumns({ title, type }), {})).toEqual({ [field]: 1 });
+    expect(resolveMapping([field], createTestColumns([{ title, type }]), {})).toEqual({
+      [field]: 1,
+    });
   });
 
   it('does not match a title whose column has another type', () => {
-    const columns = createColumns({ title: 'Time', type: 'text' });
+    const columns = createTestColumns([{ title: 'Time', type: 'text' }]);
     expect(resolveMapping(['time'], columns, {})).toEqual({ time: 'new' });
   });
 
   it('does not match a title whose column has another role', () => {
-    const columns = createColumns({ ...createRoleColumn('lastLap'), title: 'Time' });
+    const columns = createTestColumns([{ ...createRoleColumn('lastLap'), title: 'Time' }]);
     expect(resolveMapping(['time'], columns, {})).toEqual({ time: 'new' });
   });
 
   it('matches reordered lap columns by lap number', () => {
-    const columns = createColumns(createRoleColumn('lap', 2), createRoleColumn('lap', 1));
+    const columns = createTestColumns([createRoleColumn('lap', 2), createRoleColumn('lap', 1)]);
     expect(resolveMapping(['lap1', 'lap2'], columns, {})).toEqual({ lap1: 2, lap2: 1 });
   });
 
@@ -76,7 +76,7 @@ describe('resolveMapping', () => {
 
     fc.assert(
       fc.property(fc.array(definition), preferredMapping, (definitions, preferred) => {
-        const mapping = resolveMapping(fields, createColumns(...definitions), preferred);
+        const mapping = resolveMapping(fields, createTestColumns(definitions), preferred);
         const columnKeys = Object.values(mapping).filter((value) => typeof value === 'number');
         expect(Object.keys(mapping).sort()).toEqual([...fields].sort());
         expect(new Set(columnKeys).size).toBe(columnKeys.length);

@@ -1,17 +1,8 @@
-import { detectColumns } from './detectColumns';
-import { createColumn, createRoleColumn } from '../sheets/columns';
-import type { ColumnDefinition, RowCells } from '../sheets/types';
+import { createTestColumns } from '@dev/testing/createTestColumns';
 
-/** A string is the title of a text column. Keys count from 1. */
-function createColumns(definitions: (string | ColumnDefinition)[]) {
-  return definitions.map((definition, index) =>
-    createColumn(
-      typeof definition === 'string' ? { title: definition, type: 'text' } : definition,
-      index + 1,
-      index,
-    ),
-  );
-}
+import { detectColumns } from './detectColumns';
+import { createRoleColumn } from '../sheets/columns';
+import type { RowCells } from '../sheets/types';
 
 function createRow(values: string[]): RowCells {
   return Object.fromEntries(
@@ -20,7 +11,7 @@ function createRow(values: string[]): RowCells {
 }
 
 it('finds renamed columns by their role', () => {
-  const columns = createColumns([
+  const columns = createTestColumns([
     'Name',
     { title: 'Wer', type: 'text', role: 'athlete' },
     { title: 'Was', type: 'text', role: 'event' },
@@ -43,12 +34,12 @@ it.each([
 ] as const)(
   'finds the $field columns among $titles by title',
   ({ titles, field, expectedKeys }) => {
-    expect(detectColumns(createColumns([...titles]), []).fields[field]).toEqual(expectedKeys);
+    expect(detectColumns(createTestColumns([...titles]), []).fields[field]).toEqual(expectedKeys);
   },
 );
 
 it('finds untitled columns by their values', () => {
-  const columns = createColumns(['A', 'B', 'C', 'D', 'E']);
+  const columns = createTestColumns(['A', 'B', 'C', 'D', 'E']);
   const row = createRow(['4', '100m hurdles', '9 Jan 2027', 'manual', 'Maya']);
 
   expect(detectColumns(columns, [row]).fields).toEqual({
@@ -60,13 +51,13 @@ it('finds untitled columns by their values', () => {
 });
 
 it('does not use a notes column as the athlete', () => {
-  const { fields } = detectColumns(createColumns(['Notes']), [createRow(['Wet track'])]);
+  const { fields } = detectColumns(createTestColumns(['Notes']), [createRow(['Wet track'])]);
 
   expect(fields.athlete).toEqual([]);
 });
 
 it('does not use a date of birth as the date', () => {
-  const columns = createColumns([
+  const columns = createTestColumns([
     { title: 'Date of birth', type: 'date' },
     { title: 'Day', type: 'date' },
   ]);
@@ -75,7 +66,7 @@ it('does not use a date of birth as the date', () => {
 });
 
 it('lists result columns before laps and gaps', () => {
-  const columns = createColumns([
+  const columns = createTestColumns([
     createRoleColumn('lap', 1),
     { title: 'Gap', type: 'time' },
     { title: '200 m', type: 'time' },

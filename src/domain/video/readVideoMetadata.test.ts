@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
 import * as fc from 'fast-check';
 
@@ -8,13 +8,10 @@ import {
   createTimestampsMs,
 } from '@dev/testing/createSyntheticClip';
 import { getClipPath } from '@dev/testing/getClipPath';
+import { NUMBERED_CLIP_NAMES, readClipReference } from '@dev/testing/numberedClips';
 
 import { InvalidClipError } from './InvalidClipError';
 import { readVideoMetadata } from './readVideoMetadata';
-
-const NUMBERED_CLIP_NAMES = readdirSync(getClipPath('numbered')).filter(
-  (name) => !name.endsWith('.json'),
-);
 
 function readClipBytes(clipName: string) {
   return readFileSync(getClipPath(clipName));
@@ -25,11 +22,9 @@ function readClipMetadata(clipName: string) {
 }
 
 it.each(NUMBERED_CLIP_NAMES)('returns the timestamps of ffprobe for %s', async (clipName) => {
-  const probeBytes = readClipBytes(`numbered/${clipName.replace(/\.\w+$/, '.json')}`);
+  const metadata = await readClipMetadata(clipName);
 
-  const metadata = await readClipMetadata(`numbered/${clipName}`);
-
-  expect(metadata.frameTimestampsMs).toEqual(JSON.parse(probeBytes.toString()).timestampsMs);
+  expect(metadata.frameTimestampsMs).toEqual(readClipReference(clipName).timestampsMs);
 });
 
 it.each([
@@ -127,7 +122,7 @@ describe('invalid input', () => {
     const percentages = fc.integer({ min: 0, max: 99 });
     await fc.assert(
       fc.asyncProperty(clipNames, percentages, async (clipName, percentage) => {
-        const bytes = readClipBytes(`numbered/${clipName}`);
+        const bytes = readClipBytes(clipName);
         const reader = createRangeReader(bytes.subarray(0, (bytes.length * percentage) / 100));
 
         const result = await readVideoMetadata(reader).catch((error: InvalidClipError) => error);

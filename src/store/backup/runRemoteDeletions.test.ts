@@ -6,11 +6,10 @@ import {
   getRemoteBackups,
   interceptRoute,
   listChunkOffsetsMiB,
-  relaunchApp,
   startBackupApp,
   UPLOAD_ROUTE,
 } from '@dev/testing/backupTesting';
-import type { TestApp } from '@dev/testing/startTestApp';
+import { relaunchApp, type TestApp } from '@dev/testing/startTestApp';
 
 import { storeEntitlement } from '../entitlement/entitlementThunks';
 import { updateSettings } from '../settings/settingsThunks';

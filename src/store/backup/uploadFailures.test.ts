@@ -10,11 +10,10 @@ import {
   getBackupState,
   interceptRoute,
   listChunkOffsetsMiB,
-  relaunchApp,
   startBackupApp,
   UPLOAD_ROUTE,
 } from '@dev/testing/backupTesting';
-import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
+import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
 import { backupApi } from './backupApi';
 

@@ -1,4 +1,4 @@
-import { activatePremium } from '@dev/testing/activatePremium';
+import { startPremiumApp } from '@dev/testing/activatePremium';
 import { addTestVideo } from '@dev/testing/addTestVideo';
 import {
   addFourChunkVideo,
@@ -9,12 +9,11 @@ import {
   getRemoteBackups,
   interceptRoute,
   listChunkOffsetsMiB,
-  relaunchApp,
   startBackupApp,
   UPLOAD_ROUTE,
 } from '@dev/testing/backupTesting';
 import { hashBytes } from '@dev/testing/hashBytes';
-import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
+import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
 import { selectTransfer } from './backupSlice';
 import { runBackgroundBackup } from './runBackgroundBackup';
@@ -26,8 +25,7 @@ function renameVideo({ store }: TestApp, videoId: string, title: string) {
 }
 
 it('sends nothing before the user opts in', async () => {
-  const app = await startTestApp();
-  await activatePremium(app);
+  const app = await startPremiumApp();
   const [keptVideo, deletedVideo] = [await addTestVideo(app), await addTestVideo(app)];
 
   await renameVideo(app, keptVideo.id, 'Final');

@@ -1,6 +1,6 @@
 import { addTestSheet, editTestSheet } from '@dev/testing/addTestSheet';
-import { relaunchServices } from '@dev/testing/createTestServices';
-import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
+import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
+import { listStoredPaths } from '@dev/testing/videoLibrary';
 
 import { type CsvExportRequest, exportSheetCsv } from './exportSheetCsv';
 
@@ -31,10 +31,6 @@ function exportSheet(sheetId: string, overrides: Partial<CsvExportRequest> = {})
 
 function readExportedText() {
   return Buffer.from(app.services.files.readFile(EXPORT_PATH)).toString();
-}
-
-function listFilePaths() {
-  return [...app.services.files.filesByPath.keys()];
 }
 
 it('writes UTF-8 with a byte order mark', async () => {
@@ -117,7 +113,7 @@ it('stops after the current batch when aborted, and leaves no file', async () =>
   await exportSheet(id, { signal: controller.signal, onProgress });
 
   expect(onProgress).toHaveBeenCalledTimes(1);
-  expect(listFilePaths()).toEqual([]);
+  expect(listStoredPaths(app)).toEqual([]);
   expect(app.services.sharing.sharedFiles).toEqual([]);
 });
 
@@ -128,7 +124,7 @@ it('deletes the partial file when a write fails', async () => {
 
   await expect(exportSheet(id, { onProgress })).rejects.toThrow('ENOSPC');
 
-  expect(listFilePaths()).toEqual([]);
+  expect(listStoredPaths(app)).toEqual([]);
 });
 
 it('replaces an earlier export of the same sheet', async () => {
@@ -146,15 +142,14 @@ it('deletes the export of another sheet, and no other temporary file', async () 
 
   await exportSheet((await addTestSheet(app)).id);
 
-  expect(listFilePaths()).toEqual(['media/temporary/import.tmp', EXPORT_PATH]);
+  expect(listStoredPaths(app)).toEqual(['media/temporary/import.tmp', EXPORT_PATH]);
 });
 
 it('deletes the last export at the next launch', async () => {
   await exportSheet((await addTestSheet(app)).id);
   jest.advanceTimersByTime(1000);
 
-  await startTestApp(relaunchServices(app.services));
-  await jest.advanceTimersByTimeAsync(0);
+  await relaunchApp(app);
 
-  expect(listFilePaths()).toEqual([]);
+  expect(listStoredPaths(app)).toEqual([]);
 });

@@ -13,12 +13,12 @@ import {
   getCredentials,
   getRecoveryCode,
   listChunkOffsetsMiB,
-  relaunchApp,
   startBackupApp,
   UPLOAD_ROUTE,
 } from '@dev/testing/backupTesting';
 import { createTestServices } from '@dev/testing/createTestServices';
-import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
+import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
+import { listStoredPaths } from '@dev/testing/videoLibrary';
 
 import { deleteAllData } from './deleteAllData';
 import { selectDeletionStatus } from '../backup/backupSlice';
@@ -97,7 +97,7 @@ describe('the local wipe', () => {
 
     await runDeletion(app);
 
-    expect([...files.filesByPath.keys()]).toEqual([]);
+    expect(listStoredPaths(app)).toEqual([]);
   });
 
   it('deletes a thumbnail that is saved while the files are being deleted', async () => {
@@ -110,7 +110,7 @@ describe('the local wipe', () => {
 
     await runDeletion(app);
 
-    expect([...app.services.files.filesByPath.keys()]).toEqual([]);
+    expect(listStoredPaths(app)).toEqual([]);
   });
 
   it('leaves no row or file of an import that is being parsed', async () => {
@@ -129,7 +129,7 @@ describe('the local wipe', () => {
 
     await expect(result).rejects.toThrow('does not exist');
     expect(await app.database.read(listVideoSummaries)).toEqual([]);
-    expect([...files.filesByPath.keys()]).toEqual([]);
+    expect(listStoredPaths(app)).toEqual([]);
   });
 
   it('deletes the other clips if one cannot be deleted', async () => {
@@ -144,7 +144,7 @@ describe('the local wipe', () => {
 
     await runDeletion(app);
 
-    expect([...files.filesByPath.keys()]).toEqual([lockedPath]);
+    expect(listStoredPaths(app)).toEqual([lockedPath]);
     expect(getStatus(app)).toBe('failed');
   });
 

@@ -1,12 +1,12 @@
 import type { Entitlement } from '@/domain/entitlement/entitlement';
 import { MONTHLY_PRODUCT_ID } from '@dev/fakes/FakeBilling';
-import { activatePremium } from '@dev/testing/activatePremium';
-import { createTestServices, relaunchServices } from '@dev/testing/createTestServices';
-import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
+import { activatePremium, startPremiumApp } from '@dev/testing/activatePremium';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
-import { resetAppState } from '../rootReducer';
 import { selectPremiumStatus } from './entitlementSlice';
 import { refreshEntitlement } from './entitlementThunks';
+import { resetAppState } from '../rootReducer';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -14,24 +14,10 @@ function getStatus({ store }: TestApp) {
   return selectPremiumStatus(store.getState());
 }
 
-async function startSubscriberApp() {
-  const app = await startTestApp();
-  await activatePremium(app);
-  return app;
-}
-
-async function startOfflineSubscriberApp() {
-  const app = await startSubscriberApp();
+async function startOfflinePremiumApp() {
+  const app = await startPremiumApp();
   app.services.faults.setActive('offline');
   return app;
-}
-
-/** Kills the app, moves the wall clock by `wallDeltaMs` and launches the app again. */
-async function relaunchApp(app: TestApp, wallDeltaMs: number) {
-  await jest.advanceTimersByTimeAsync(0);
-  const services = relaunchServices(app.services);
-  services.clock.shiftWallTime(wallDeltaMs);
-  return startTestApp(services);
 }
 
 /** Returns to the foreground after the phone slept for `sleepMs`. */
@@ -49,14 +35,14 @@ describe('offline', () => {
   ])(
     'is $expected at a launch $elapsedMs ms after the last check',
     async ({ elapsedMs, expected }) => {
-      const app = await relaunchApp(await startOfflineSubscriberApp(), elapsedMs);
+      const app = await relaunchApp(await startOfflinePremiumApp(), elapsedMs);
 
       expect(getStatus(app)).toBe(expected);
     },
   );
 
   it('becomes stale after exactly 7 days while the app stays open', async () => {
-    const app = await startOfflineSubscriberApp();
+    const app = await startOfflinePremiumApp();
 
     await jest.advanceTimersByTimeAsync(7 * DAY_MS - 1);
     expect(getStatus(app)).toBe('active');
@@ -65,7 +51,7 @@ describe('offline', () => {
   });
 
   it('counts the time that the phone slept', async () => {
-    const app = await startOfflineSubscriberApp();
+    const app = await startOfflinePremiumApp();
 
     await resumeApp(app, 7 * DAY_MS);
 
@@ -73,7 +59,7 @@ describe('offline', () => {
   });
 
   it('is not extended by setting the clock back while the app is open', async () => {
-    const app = await startOfflineSubscriberApp();
+    const app = await startOfflinePremiumApp();
     await jest.advanceTimersByTimeAsync(6 * DAY_MS);
 
     app.services.clock.shiftWallTime(-30 * DAY_MS);
@@ -83,7 +69,7 @@ describe('offline', () => {
   });
 
   it('is not extended by setting the clock back between launches', async () => {
-    const appOnDaySix = await relaunchApp(await startOfflineSubscriberApp(), 6 * DAY_MS);
+    const appOnDaySix = await relaunchApp(await startOfflinePremiumApp(), 6 * DAY_MS);
 
     const appWithEarlierClock = await relaunchApp(appOnDaySix, -30 * DAY_MS);
     const appOnDaySeven = await relaunchApp(appWithEarlierClock, DAY_MS);
@@ -92,13 +78,13 @@ describe('offline', () => {
   });
 
   it('stays stale after the clock is set back', async () => {
-    const staleApp = await relaunchApp(await startOfflineSubscriberApp(), 8 * DAY_MS);
+    const staleApp = await relaunchApp(await startOfflinePremiumApp(), 8 * DAY_MS);
 
     expect(getStatus(await relaunchApp(staleApp, -8 * DAY_MS))).toBe('stale');
   });
 
   it('becomes active again on reconnecting', async () => {
-    const app = await relaunchApp(await startOfflineSubscriberApp(), 8 * DAY_MS);
+    const app = await relaunchApp(await startOfflinePremiumApp(), 8 * DAY_MS);
 
     app.services.faults.setActive('offline', false);
     await jest.advanceTimersByTimeAsync(0);
@@ -118,7 +104,7 @@ describe('online', () => {
   });
 
   it('expires when the store reports that the subscription ended', async () => {
-    const app = await startSubscriberApp();
+    const app = await startPremiumApp();
 
     await resumeApp(app, 366 * DAY_MS);
 
@@ -126,7 +112,7 @@ describe('online', () => {
   });
 
   it('launches with the cached entitlement while the store does not answer', async () => {
-    const app = await startSubscriberApp();
+    const app = await startPremiumApp();
     jest.spyOn(app.services.billing, 'getEntitlement').mockReturnValue(new Promise(() => {}));
 
     expect(getStatus(await relaunchApp(app, 0))).toBe('active');
@@ -155,7 +141,7 @@ describe('online', () => {
   });
 
   it('recovers the subscription after the app state is reset', async () => {
-    const app = await startSubscriberApp();
+    const app = await startPremiumApp();
     app.store.dispatch(resetAppState());
 
     await app.store.dispatch(refreshEntitlement());

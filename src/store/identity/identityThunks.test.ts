@@ -3,11 +3,10 @@ import {
   advanceQueue,
   getCredentials,
   getRemoteBackups,
-  relaunchApp,
   startBackupApp,
 } from '@dev/testing/backupTesting';
 import { createTestServices } from '@dev/testing/createTestServices';
-import { startTestApp } from '@dev/testing/startTestApp';
+import { relaunchApp, startTestApp } from '@dev/testing/startTestApp';
 
 import { deriveCredentials } from './credentials';
 import { IDENTITY_STORAGE_KEY, INSTALL_ID_STORAGE_KEY } from './identityThunks';

@@ -1,12 +1,8 @@
-import { insertMarkers, listMarkers } from '@/database/markerRepository';
+import { listMarkers } from '@/database/markerRepository';
 import { getVideo } from '@/database/videoRepository';
 import { addTestVideo } from '@dev/testing/addTestVideo';
 import { startTestApp } from '@dev/testing/startTestApp';
-import {
-  createTestMarkers,
-  generateMarkerFields,
-  type MarkerFields,
-} from '@dev/testing/testMarkers';
+import { addTestMarkers, generateMarkerFields, type MarkerFields } from '@dev/testing/testMarkers';
 
 import { markersApi } from './markersApi';
 
@@ -20,8 +16,7 @@ const RACE: MarkerFields[] = [
 async function createMarkedVideo(markerFields = RACE) {
   const app = await startTestApp();
   const { id: videoId } = await addTestVideo(app);
-  const markers = createTestMarkers(markerFields, videoId);
-  await app.database.write((session) => insertMarkers(session, markers));
+  const markers = await addTestMarkers(app, videoId, markerFields);
   const readMarkers = () => app.database.read((session) => listMarkers(session, videoId));
   return { ...app, videoId, markers, readMarkers };
 }

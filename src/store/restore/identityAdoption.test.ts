@@ -8,12 +8,11 @@ import {
   getCredentials,
   getRecoveryCode,
   getRemoteBackups,
-  relaunchApp,
   startBackupApp,
   startRestore,
   UPLOAD_ROUTE,
 } from '@dev/testing/backupTesting';
-import { startTestApp } from '@dev/testing/startTestApp';
+import { relaunchApp, startTestApp } from '@dev/testing/startTestApp';
 
 import { deleteAllData } from '../dataDeletion/deleteAllData';
 import { updateSettings } from '../settings/settingsThunks';

@@ -9,12 +9,12 @@ import {
   getRecoveryCode,
   getRemoteBackups,
   listChunkOffsetsMiB,
-  relaunchApp,
   startBackupApp,
   startRestore,
   updateVideo,
 } from '@dev/testing/backupTesting';
-import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
+import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
+import { listStoredPaths } from '@dev/testing/videoLibrary';
 
 import { IDENTITY_STORAGE_KEY } from '../identity/identityThunks';
 import { markersApi } from '../markers/markersApi';
@@ -96,7 +96,7 @@ it('leaves no row or file of a video that is deleted during its download', async
   await advanceQueue(10_000);
 
   expect(await app.database.read(listVideoSummaries)).toEqual([]);
-  expect([...app.services.files.filesByPath.keys()]).toEqual([]);
+  expect(listStoredPaths(app)).toEqual([]);
 });
 
 describe('with a database from before the video was marked and uploaded', () => {

@@ -14,13 +14,12 @@ import {
   getRemoteBackups,
   interceptRoute,
   listChunkOffsetsMiB,
-  relaunchApp,
   startBackupApp,
   startRestore,
   updateVideo,
 } from '@dev/testing/backupTesting';
 import { hashBytes } from '@dev/testing/hashBytes';
-import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
+import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
 import { planRestore } from './planRestore';
 import { restoreApi } from './restoreApi';

@@ -1,7 +1,7 @@
 import { addTestVideo } from '@dev/testing/addTestVideo';
-import { relaunchServices, TEST_START_TIME_MS } from '@dev/testing/createTestServices';
+import { TEST_START_TIME_MS } from '@dev/testing/createTestServices';
 import { getClipPath } from '@dev/testing/getClipPath';
-import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
+import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
 import { listStoredPaths, listStoredVideos } from '@dev/testing/videoLibrary';
 
 import { videosApi } from './videosApi';
@@ -19,17 +19,12 @@ function storeFile(clipName: string, path = CLIP_PATH) {
   return app.services.files.copyFromUri(getClipPath(clipName), path);
 }
 
-async function relaunchApp() {
-  app = await startTestApp(relaunchServices(app.services));
-  await jest.advanceTimersByTimeAsync(0);
-}
-
 describe('a clip file without a row', () => {
   it('is adopted with its ID and modification time', async () => {
     await storeFile('numbered/constant-60fps.mp4');
     app.services.clock.shiftWallTime(60_000);
 
-    await relaunchApp();
+    app = await relaunchApp(app);
 
     expect(await listStoredVideos(app)).toMatchObject([
       { id: VIDEO_ID, title: 'Recovered video', createdAt: TEST_START_TIME_MS, fps: 60 },
@@ -39,8 +34,8 @@ describe('a clip file without a row', () => {
   it('is adopted once', async () => {
     await storeFile('numbered/constant-60fps.mp4', 'media/clips/recording.mp4');
 
-    await relaunchApp();
-    await relaunchApp();
+    app = await relaunchApp(app);
+    app = await relaunchApp(app);
 
     expect(await listStoredVideos(app)).toHaveLength(1);
   });
@@ -48,10 +43,10 @@ describe('a clip file without a row', () => {
   it('is adopted at the next launch after a failed write', async () => {
     await storeFile('numbered/constant-60fps.mp4');
     app.services.faults.setActive('databaseFailure');
-    await relaunchApp();
+    app = await relaunchApp(app);
     app.services.faults.setActive('databaseFailure', false);
 
-    await relaunchApp();
+    app = await relaunchApp(app);
 
     expect(await listStoredVideos(app)).toMatchObject([{ id: VIDEO_ID }]);
   });
@@ -60,7 +55,7 @@ describe('a clip file without a row', () => {
     await storeFile('numbered/constant-60fps.mp4');
     jest.spyOn(app.services.files, 'readRange').mockRejectedValue(new Error('EIO'));
 
-    await relaunchApp();
+    app = await relaunchApp(app);
 
     expect(listStoredPaths(app)).toEqual([CLIP_PATH]);
   });
@@ -68,7 +63,7 @@ describe('a clip file without a row', () => {
   it('is quarantined if it does not parse', async () => {
     await storeFile('invalid/truncated-no-index.mp4');
 
-    await relaunchApp();
+    app = await relaunchApp(app);
 
     expect(listStoredPaths(app)).toEqual([`media/damaged/${VIDEO_ID}.mp4`]);
   });
@@ -76,7 +71,7 @@ describe('a clip file without a row', () => {
   it('is deleted if it is empty', async () => {
     await storeFile('invalid/empty.mp4');
 
-    await relaunchApp();
+    app = await relaunchApp(app);
 
     expect(listStoredPaths(app)).toEqual([]);
   });
@@ -94,13 +89,13 @@ describe('a deletion whose files remain', () => {
   it('is completed', async () => {
     deleteFile.mockRestore();
 
-    await relaunchApp();
+    app = await relaunchApp(app);
 
     expect(listStoredPaths(app)).toEqual([]);
   });
 
   it('is not reverted by adoption', async () => {
-    await relaunchApp();
+    app = await relaunchApp(app);
 
     expect(await listStoredVideos(app)).toEqual([]);
   });
@@ -110,7 +105,7 @@ it('deletes the files of an interrupted import', async () => {
   await storeFile('numbered/ntsc.mp4', `media/temporary/${VIDEO_ID}.tmp`);
   app.services.videoPicker.hasCachedCopy = true;
 
-  await relaunchApp();
+  app = await relaunchApp(app);
 
   expect(listStoredPaths(app)).toEqual([]);
   expect(app.services.videoPicker.hasCachedCopy).toBe(false);
@@ -122,7 +117,7 @@ it('retries a failed thumbnail', async () => {
   expect(video.thumbnailPath).toBeNull();
   app.services.thumbnails.isFailing = false;
 
-  await relaunchApp();
+  app = await relaunchApp(app);
 
   expect(await listStoredVideos(app)).toMatchObject([
     { thumbnailPath: `media/thumbnails/${video.id}.jpg` },

@@ -1,19 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
-
 import type { Locator } from '@playwright/test';
-
-import { getClipPath } from '@dev/testing/getClipPath';
-
-type ClipReference = { firstDisplayedNumber: number; timestampsMs: number[] };
-
-export const NUMBERED_CLIP_NAMES = readdirSync(getClipPath('numbered'))
-  .filter((fileName) => !fileName.endsWith('.json'))
-  .map((fileName) => `numbered/${fileName}`);
-
-/** Returns ffprobe's timestamps for a numbered clip, and the number on its first frame. */
-export function readClipReference(clipName: string): ClipReference {
-  return JSON.parse(readFileSync(getClipPath(clipName.replace(/\.\w+$/, '.json')), 'utf8'));
-}
 
 /**
  * Decodes the 16-bit number in the pixels of the frame that a `<video>` displays.
