@@ -130,11 +130,11 @@ for (const [slowerClip, fasterClip] of NUMBERED_PAIRS) {
 
       const elapsedText = await page.getByTestId('elapsed-time').first().innerText();
       const elapsedMs = Number(elapsedText.replace('0:', '')) * 1000;
-      const pausedTimeMs = slowerTimesMs.find((timeMs) => Math.abs(timeMs - elapsedMs) <= 1);
-      const expectedIndexes = [slowerTimesMs, fasterTimesMs].map((timesMs) =>
-        timesMs.findLastIndex((timeMs) => timeMs <= pausedTimeMs + 1),
+      const slowerIndex = slowerTimesMs.findIndex((timeMs) => Math.abs(timeMs - elapsedMs) <= 1);
+      const fasterIndex = fasterTimesMs.findIndex(
+        (_timeMs, index) => getExpectedSlowerIndex(index) === slowerIndex,
       );
-      await expect.poll(() => readFrameNumbers(page)).toEqual(expectedIndexes);
+      await expect.poll(() => readFrameNumbers(page)).toEqual([slowerIndex, fasterIndex]);
     });
   });
 }

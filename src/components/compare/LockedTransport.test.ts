@@ -39,6 +39,19 @@ it('aligns both players exactly on pause', async () => {
   expect(getFrameIndexes()).toEqual([30, 60]);
 });
 
+it('keeps the paused frame of the slower clip when the nearest step precedes it', async () => {
+  const { transport, videoPlayers, getFrameIndexes } = await createLockedPlayers([
+    { fps: 30 },
+    { fps: 100 },
+  ]);
+  transport.play();
+  videoPlayers[0].timeMs = 40;
+
+  transport.pause();
+
+  expect(getFrameIndexes()).toEqual([1, 4]);
+});
+
 it.each([
   [-300, 1.3],
   [-40, 1],

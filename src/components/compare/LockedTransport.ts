@@ -146,8 +146,13 @@ export class LockedTransport implements Transport {
 
   pause(): void {
     if (!this.reference) return;
-    this.reference.player.pause();
-    this.seekToFrame(getNearestFrameIndex(this.frameTable, getPlayerTimeMs(this.reference)));
+    const { track, player } = this.reference;
+    player.pause();
+    const stepIndex = getNearestFrameIndex(this.frameTable, getPlayerTimeMs(this.reference));
+    // A frame of the slower clip can begin between two steps, and only the later one displays it.
+    const isBeforeFrame =
+      getTrackFrameIndex(track, this.frameTable[stepIndex]) < player.getState().frameIndex;
+    this.seekToFrame(isBeforeFrame ? stepIndex + 1 : stepIndex);
   }
 
   setSpeed(speed: number): void {
