@@ -1,15 +1,14 @@
-import { createFourChunkClip } from '@dev/testing/createFourChunkClip';
+import { createFourChunkClip } from '@dev/testing/backup/createFourChunkClip';
 
 import {
   enableBackup,
   importBuffer,
   interceptChunks,
   listServerBackups,
-  openTab,
-  pressBack,
   readCredentials,
 } from './support/backup';
 import { loadSampleData, setFault } from './support/devMenu';
+import { openTab, pressBack } from './support/navigation';
 import { expect, test } from './support/test';
 
 test.beforeEach(async ({ page }) => {

@@ -3,10 +3,10 @@ import {
   enableBackup,
   hashStoredClips,
   listServerBackups,
-  openTab,
   readCredentials,
 } from './support/backup';
 import { loadSampleData } from './support/devMenu';
+import { openTab } from './support/navigation';
 import { expect, test } from './support/test';
 
 const DELETION_URL_PATTERN = /\/data\/[\da-f-]{36}$/;

@@ -8,7 +8,7 @@ import { expect, test } from './support/test';
 test.use({ hasTouch: true });
 
 /**
- * Taps the centre of `control` twice, with timestamps 150 ms apart. The second tap is delivered
+ * Taps the center of `control` twice, with timestamps 150 ms apart. The second tap is delivered
  * after `waitForChange`, so that it reaches the changed screen on a machine of any speed.
  */
 async function doubleTap(control: Locator, waitForChange: () => Promise<void>) {

@@ -1,20 +1,20 @@
 import { readFileSync } from 'node:fs';
 
-import { createFourChunkClip } from '@dev/testing/createFourChunkClip';
+import { createFourChunkClip } from '@dev/testing/backup/createFourChunkClip';
+import { hashBytes } from '@dev/testing/backup/hashBytes';
 import { getClipPath } from '@dev/testing/getClipPath';
-import { hashBytes } from '@dev/testing/hashBytes';
 
 import {
   enableBackup,
   hashStoredClips,
   importBuffer,
-  pressBack,
   readCredentials,
   readRecoveryCode,
   submitRecoveryCode,
 } from './support/backup';
 import { importClip } from './support/importClip';
 import { addMarker } from './support/markerEditor';
+import { pressBack } from './support/navigation';
 import { expect, test } from './support/test';
 
 const SLOW_MOTION_CLIP = 'numbered/slow-motion-8x.mp4';

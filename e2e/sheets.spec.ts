@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { loadSampleData } from './support/devMenu';
+import { pressBack } from './support/navigation';
 import { completePurchase } from './support/purchasePremium';
 import { expect, test } from './support/test';
 
@@ -15,7 +16,7 @@ test('a created sheet is duplicated, renamed and deleted', async ({ page }) => {
   await page.goto('/sheets');
   await page.getByTestId('new-sheet').click();
   await page.getByTestId('create-sheet').dblclick();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressBack(page);
 
   await chooseSheetAction(page, 'Race results', 'Duplicate');
   await chooseSheetAction(page, 'Race results copy', 'Rename');

@@ -12,7 +12,7 @@ const MAX_APP_WIDTH = 932;
 /** Leaves a margin beside the app that fits the button for the phone frame. */
 const MIN_WINDOW_WIDTH_FOR_BUTTON = 1240;
 
-/** Centres the app in a wide browser window. PHONE_FRAME_QUERY shows it in a phone frame instead. */
+/** Centers the app in a wide browser window. PHONE_FRAME_QUERY shows it in a phone frame instead. */
 export function PreviewLayout({ children }: { children: ReactNode }): ReactNode {
   const { width } = useWindowDimensions();
   if (window.location.search === PHONE_FRAME_QUERY) return <PhoneFrame />;

@@ -34,7 +34,7 @@ async function waitForDelay(delayMs: number): Promise<void> {
   if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
 }
 
-/** A camera that copies a sample clip for each recording, and honours the camera faults. */
+/** A camera that copies a sample clip for each recording, and honors the camera faults. */
 export class SampleClipCamera implements Camera {
   readonly fileExtension = 'mp4';
   devices: CameraDevice[] = [

@@ -6,6 +6,7 @@ import { PlayButton } from '@/components/player/PlayButton';
 import { ScrubBar } from '@/components/player/ScrubBar';
 import type { Transport } from '@/components/player/Transport';
 import { useFramePlayer } from '@/components/player/useFramePlayer';
+import { useTransportState } from '@/components/player/useTransportState';
 import { useVideoZoom } from '@/components/player/useVideoZoom';
 import { ZoomableVideo } from '@/components/player/ZoomableVideo';
 import { AppText } from '@/components/ui/AppText';
@@ -16,7 +17,6 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useServices } from '@/hooks/useServices';
-import { useTransportState } from '@/hooks/useTransportState';
 import { sizes, spacing } from '@/theme';
 
 import {

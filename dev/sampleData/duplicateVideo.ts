@@ -1,12 +1,13 @@
 import { insertMarkers, listMarkers } from '@/database/markerRepository';
 import { getFrameTable, getVideo, insertVideo } from '@/database/videoRepository';
+import { MS_PER_HOUR } from '@/domain/timeUnits';
 import { getClipFilePath, getThumbnailFilePath } from '@/domain/video/clipPaths';
 import type { Video } from '@/domain/video/types';
 import type { FileStorage } from '@/services/FileStorage';
 import type { AppThunk } from '@/store/types';
 import { videosApi } from '@/store/videos/videosApi';
 
-const COPY_INTERVAL_MS = 4 * 60 * 60 * 1000;
+const COPY_INTERVAL_MS = 4 * MS_PER_HOUR;
 
 async function copyFile(files: FileStorage, sourcePath: string, paths: string[]): Promise<void> {
   const bytes = await files.readRange(sourcePath, 0, (await files.getSizeBytes(sourcePath)) ?? 0);

@@ -7,10 +7,10 @@ import { formatIsoDate } from '@/domain/format/formatDate';
 import { formatTime } from '@/domain/format/formatTime';
 import { createRoleColumn } from '@/domain/sheets/columns';
 import type { SheetLayout } from '@/domain/sheets/types';
+import { MS_PER_DAY } from '@/domain/timeUnits';
 
 const RESULT_ROLES = ['athlete', 'date', 'time', 'event', 'source'] as const;
 const ATHLETES = ['Maya', 'Jonas', 'Priya', 'Émile', 'Noor', 'Tomás', 'Aiko', 'Kwame', 'Lena'];
-const MS_PER_DAY = 86_400_000;
 
 /** `filledColumnCount` is the count of cells in each row. */
 export type SheetSize = { rowCount: number; columnCount: number; filledColumnCount: number };

@@ -1,19 +1,18 @@
 import type { Page } from '@playwright/test';
 
-import { createFourChunkClip } from '@dev/testing/createFourChunkClip';
+import { createFourChunkClip } from '@dev/testing/backup/createFourChunkClip';
 
 import {
   enableBackup,
   importBuffer,
   interceptChunks,
-  openTab,
-  pressBack,
   readRecoveryCode,
   scrollToRow,
   submitRecoveryCode,
 } from '../support/backup';
 import { captureScreen } from '../support/captureScreen';
 import { loadSampleData, setFault } from '../support/devMenu';
+import { openTab, pressBack } from '../support/navigation';
 import { expect, test } from '../support/test';
 
 const LONG_FILE_NAME =

@@ -1,6 +1,7 @@
-import { deleteAllData, enableBackup, openTab, pressBack, scrollToRow } from '../support/backup';
+import { deleteAllData, enableBackup, scrollToRow } from '../support/backup';
 import { captureScreen } from '../support/captureScreen';
 import { loadSampleData, setFault } from '../support/devMenu';
+import { openTab, pressBack } from '../support/navigation';
 import { expect, test } from '../support/test';
 
 test('a build without a server', async ({ page }) => {

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
 import { setFault } from '../support/devMenu';
 import { addMarker } from '../support/markerEditor';
+import { pressBack } from '../support/navigation';
 import { purchasePremium } from '../support/purchasePremium';
 import { fillSoloSetup } from '../support/soloSession';
 import { expect, test } from '../support/test';
@@ -104,7 +105,7 @@ test('solo result', async ({ page }) => {
     await page.getByRole('button', { name: `clip ${clipIndex + 1},` }).click();
     await addMarker(page, 'start', 50);
     await addMarker(page, 'finish', finishFrameIndex);
-    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await pressBack(page);
   }
   await expect(page.getByText('Best', { exact: true })).toBeVisible();
   await captureScreen(page, 'solo-result', { hasLandscape: true });

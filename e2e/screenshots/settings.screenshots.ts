@@ -1,5 +1,6 @@
 import { captureScreen } from '../support/captureScreen';
 import { loadSampleData } from '../support/devMenu';
+import { openTab } from '../support/navigation';
 import { purchasePremium } from '../support/purchasePremium';
 import { expect, test } from '../support/test';
 
@@ -15,7 +16,7 @@ test('settings of a free user', async ({ page }) => {
 test('settings of a subscriber', async ({ page }) => {
   await purchasePremium(page);
   await loadSampleData(page);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await expect(page.getByTestId('storage-used')).toContainText('MB');
   await captureScreen(page, 'settings-premium');
 

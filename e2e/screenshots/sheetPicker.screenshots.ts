@@ -1,6 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
 import { loadSampleData } from '../support/devMenu';
 import { addMarker } from '../support/markerEditor';
+import { pressBack } from '../support/navigation';
 import { markRace, saveResults } from '../support/sheetPicker';
 import { expect, test } from '../support/test';
 
@@ -19,7 +20,7 @@ test('Sheet Picker without sheets, and a correction after the save', async ({ pa
   await addMarker(page, 'start', 51);
   await expect(page.getByRole('button', { name: 'Update sheet' })).toBeVisible();
   await captureScreen(page, 'sheet-picker-stale');
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressBack(page);
   await expect(page.getByText('Update the sheet?')).toBeVisible();
   await captureScreen(page, 'sheet-picker-leave');
 });
@@ -30,7 +31,7 @@ test('update of a cell that was edited by hand', async ({ page }) => {
   await page.getByRole('button', { name: 'Open', exact: true }).click();
   await page.getByTestId('cell-0-2').click();
   for (const key of ['1', '2', 'done']) await page.getByTestId(`key-${key}`).click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressBack(page);
 
   await addMarker(page, 'start', 51);
   await page.getByRole('button', { name: 'Update sheet' }).click();

@@ -1,5 +1,6 @@
 import { captureScreen } from '../support/captureScreen';
 import { loadSampleData, runDevAction, setFault } from '../support/devMenu';
+import { pressBack } from '../support/navigation';
 import { completePurchase } from '../support/purchasePremium';
 import { expect, test } from '../support/test';
 
@@ -28,7 +29,7 @@ test('sheets list', async ({ page }) => {
 
   await setFault(page, 'databaseFailure', false);
   await page.getByTestId('create-sheet').click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressBack(page);
   await expect(page.getByText(/could not be saved/)).toBeHidden();
   await captureScreen(page, 'sheets-long-name');
 

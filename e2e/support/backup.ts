@@ -7,14 +7,6 @@ import { completePurchase } from './purchasePremium';
 
 const CLIP_URL_PATTERN = /\/backup\/[\da-f-]{36}\/[\da-f-]{36}$/;
 
-export function openTab(page: Page, name: 'Videos' | 'Sheets' | 'Settings') {
-  return page.getByRole('tab', { name }).click();
-}
-
-export function pressBack(page: Page) {
-  return page.getByRole('button', { name: 'Back', exact: true }).click();
-}
-
 /** Scrolls on the smallest phone, so that the row is in every screenshot. */
 export async function scrollToRow(page: Page, testId: string) {
   await emulateDevice(page, '360x640');

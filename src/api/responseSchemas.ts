@@ -46,7 +46,7 @@ export const backupPageSchema: ResponseSchema<'BackupPage'> = z.extend(usageSche
   nextCursor: z.nullable(z.string()),
   items: z.array(
     z.object({
-      // It becomes part of a file path.
+      // remoteKey becomes part of a file path.
       remoteKey: z.guid(),
       sizeBytes: z.int(),
       storedAt: z.string(),

@@ -7,7 +7,7 @@ type TabBarLayout = {
   bottom: number;
   /** The bottom padding that keeps a tab's content clear of the tab bar. */
   contentInset: number;
-  /** Centres an empty or error state between the tab's title and the tab bar. */
+  /** Centers an empty or error state between the tab's title and the tab bar. */
   stateStyle: { paddingBottom: number };
 };
 

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { getDayStartMs } from '@/domain/video/groupVideosByDay';
+import { getDayStartMs } from '@/domain/getDayStartMs';
 
 import { useServices } from './useServices';
 

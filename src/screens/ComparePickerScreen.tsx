@@ -9,7 +9,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { useVideoList } from '@/hooks/useVideoList';
+import { useVideoList } from '@/components/videos/useVideoList';
 
 type RouteParams = { firstVideoId?: string; secondVideoId?: string };
 

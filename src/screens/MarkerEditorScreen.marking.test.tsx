@@ -108,7 +108,7 @@ describe('adding', () => {
   });
 });
 
-describe('labelling', () => {
+describe('labeling', () => {
   async function renderLabelField(...otherMarkers: MarkerFields[]) {
     const editor = await renderMarkerEditor([START, ...otherMarkers, FINISH]);
     await editor.user.press(await findButton('Finish 1, Add name'));
@@ -123,7 +123,7 @@ describe('labelling', () => {
     expect(await findButton('Finish 1, Maya')).toBeOnTheScreen();
   });
 
-  it('saves a typed label when the sheet is closed', async () => {
+  it('saves a typed label when the panel is closed', async () => {
     const { user, field } = await renderLabelField();
     await user.type(field, 'Maya');
 

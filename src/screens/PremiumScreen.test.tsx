@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { MS_PER_DAY } from '@/domain/timeUnits';
 import { activatePremium, startPremiumApp } from '@dev/testing/activatePremium';
 import { addTestSheet } from '@dev/testing/addTestSheet';
 import { createTestServices, relaunchServices } from '@dev/testing/createTestServices';
@@ -80,7 +81,7 @@ it('loads the products when the network returns', async () => {
 it('asks a subscriber who was offline for 7 days to connect', async () => {
   const app = await startPremiumApp();
   app.services.faults.setActive('offline');
-  app.services.clock.shiftWallTime(7 * 24 * 60 * 60 * 1000);
+  app.services.clock.shiftWallTime(7 * MS_PER_DAY);
 
   await renderApp('/premium', relaunchServices(app.services));
 

@@ -5,7 +5,7 @@ import {
   createSecondPhoneServices,
   getRecoveryCode,
   startBackupApp,
-} from '@dev/testing/backupTesting';
+} from '@dev/testing/backup/backupHelpers';
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
 import { renderApp } from '@dev/testing/renderApp';
 

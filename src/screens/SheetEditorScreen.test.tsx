@@ -52,7 +52,7 @@ const getPanel = () => screen.getByTestId('selection-panel');
 
 afterEach(() => jest.restoreAllMocks());
 
-describe('virtualisation', () => {
+describe('virtualization', () => {
   async function countMountedCells(rowCount: number, columnCount: number) {
     const { unmount } = await renderSheetEditor({
       ...createBlankSheet(rowCount, columnCount),
@@ -187,7 +187,7 @@ describe('rows', () => {
     expect(screen.getByText(/A sheet holds up to 5,000 rows/)).toBeOnTheScreen();
   });
 
-  it('centres the row that "Go to row" names', async () => {
+  it('centers the row that "Go to row" names', async () => {
     const { pressButton, pressMenuItem, enterText } = await renderSheetEditor(
       createBlankSheet(500, 1),
     );

@@ -8,9 +8,9 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StateMessage } from '@/components/ui/StateMessage';
+import { useVideoList } from '@/components/videos/useVideoList';
 import { formatShortDate, formatTimeOfDay } from '@/domain/format/formatDate';
 import { useTodayStartMs } from '@/hooks/useTodayStartMs';
-import { useVideoList } from '@/hooks/useVideoList';
 import { useGetSoloSessionQuery } from '@/store/solo/soloApi';
 
 export function SoloResultScreen(): ReactNode {

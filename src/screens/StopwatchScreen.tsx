@@ -15,7 +15,7 @@ const MAX_CONTROLS_HEIGHT = 76;
 const CONTROLS_HEIGHT_RATIO = 0.095;
 
 export function StopwatchScreen(): ReactNode {
-  // Also before Start, so that the phone does not lock while the timer waits for the gun.
+  // Also before Start, so that the phone does not lock while the user waits for the race to start.
   useKeepAwake(useIsFocused());
   const { height } = useWindowDimensions();
   const controlsHeight = Math.min(MAX_CONTROLS_HEIGHT, Math.round(height * CONTROLS_HEIGHT_RATIO));

@@ -7,8 +7,8 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import type { ColumnOverrides } from '@/database/trends/trendQueries';
 import { useGoBack } from '@/hooks/useGoBack';
-import type { ColumnOverrides } from '@/store/trends/trendQueries';
 import { useGetTrendQuery } from '@/store/trends/trendsApi';
 
 /** The optional `col` parameter is the key of the time column to chart. */

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { MS_PER_DAY } from '@/domain/timeUnits';
 import { videosApi } from '@/store/videos/videosApi';
 import { addSampleSoloSession } from '@dev/sampleData/addSampleSoloSession';
 import { duplicateVideo } from '@dev/sampleData/duplicateVideo';
@@ -12,7 +13,6 @@ import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
 import { addRaceMarkers, listStoredPaths } from '@dev/testing/videoLibrary';
 
 const CLIP_NAME = 'race/sprint-100m-50fps.mp4';
-const DAY_MS = 86_400_000;
 
 let app: TestApp;
 
@@ -150,7 +150,7 @@ describe('with videos', () => {
     soloSessionId = await app.store.dispatch(addSampleSoloSession(TEST_START_TIME_MS));
     await addTestVideo(app, 'numbered/slow-motion-8x.mp4', {
       title: 'Starts',
-      createdAt: TEST_START_TIME_MS - 2 * DAY_MS,
+      createdAt: TEST_START_TIME_MS - 2 * MS_PER_DAY,
       soloSessionId,
     });
   });
@@ -184,7 +184,7 @@ describe('with videos', () => {
     await renderVideos();
     await screen.findByText('Today');
 
-    app.services.clock.shiftWallTime(DAY_MS);
+    app.services.clock.shiftWallTime(MS_PER_DAY);
     await act(() => app.services.appLifecycle.setInForeground(true));
 
     expect(await screen.findByText('Yesterday')).toBeOnTheScreen();

@@ -11,13 +11,13 @@ import { DamagedClipsNotice } from '@/components/videos/DamagedClipsNotice';
 import { FloatingRecordButton } from '@/components/videos/FloatingRecordButton';
 import { ImportProgress } from '@/components/videos/ImportProgress';
 import { NoVideosState } from '@/components/videos/NoVideosState';
+import { useImportVideo } from '@/components/videos/useImportVideo';
+import { useVideoList } from '@/components/videos/useVideoList';
 import { VideoSearchResults } from '@/components/videos/VideoSearchResults';
 import { VideoShortcuts } from '@/components/videos/VideoShortcuts';
 import { useBackButton } from '@/hooks/useBackButton';
-import { useImportVideo } from '@/hooks/useImportVideo';
 import { useStaleSheetReminder } from '@/hooks/useStaleSheetReminder';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
-import { useVideoList } from '@/hooks/useVideoList';
 import { sizes, spacing } from '@/theme';
 
 export function VideosScreen(): ReactNode {

@@ -8,7 +8,7 @@ import { listMarkers } from '@/database/markerRepository';
 import { getCell } from '@/database/sheets/cellRepository';
 import { getFrameTable, listVideoSummaries } from '@/database/videoRepository';
 import storedValues from '@dev/fixtures/version1/storage.json';
-import { getRecoveryCode } from '@dev/testing/backupTesting';
+import { getRecoveryCode } from '@dev/testing/backup/backupHelpers';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { readSheetRecords } from '@dev/testing/readSheetRecords';
 import { startTestApp } from '@dev/testing/startTestApp';

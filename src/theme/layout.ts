@@ -14,4 +14,4 @@ export const sizes = {
   maxContentWidth: 560,
 } as const;
 
-export const durationsMs = { fast: 150, normal: 220, slow: 320 } as const;
+export const durationsMs = { fast: 150, normal: 220 } as const;

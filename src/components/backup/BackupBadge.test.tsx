@@ -7,7 +7,7 @@ import {
   failRequest,
   startBackupApp,
   UPLOAD_ROUTE,
-} from '@dev/testing/backupTesting';
+} from '@dev/testing/backup/backupHelpers';
 import { renderApp } from '@dev/testing/renderApp';
 
 it.each([

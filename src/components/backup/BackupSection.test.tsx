@@ -8,7 +8,7 @@ import {
   advanceQueue,
   getRecoveryCode,
   startBackupApp,
-} from '@dev/testing/backupTesting';
+} from '@dev/testing/backup/backupHelpers';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { renderApp } from '@dev/testing/renderApp';
 import { relaunchApp } from '@dev/testing/startTestApp';

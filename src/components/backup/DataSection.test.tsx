@@ -5,7 +5,7 @@ import {
   getBackupState,
   getCredentials,
   startBackupApp,
-} from '@dev/testing/backupTesting';
+} from '@dev/testing/backup/backupHelpers';
 import { renderApp } from '@dev/testing/renderApp';
 
 async function openConfirmation() {

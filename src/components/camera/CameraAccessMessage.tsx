@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useImportVideo } from '@/hooks/useImportVideo';
+import { useImportVideo } from '@/components/videos/useImportVideo';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useServices } from '@/hooks/useServices';
 import { sizes, spacing } from '@/theme';

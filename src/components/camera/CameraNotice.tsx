@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { formatBytes } from '@/domain/format/formatQuantity';
 import { getStorageLevel } from '@/domain/recording/storage';
-import type { CameraControls } from '@/hooks/useCameraControls';
 import { sizes } from '@/theme';
 
+import type { CameraControls } from './useCameraControls';
 import { Notice, type NoticeProps } from '../ui/Notice';
 
 type CameraNoticeProps = { controls: CameraControls; freeBytes: number | null };

@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePinchGesture } from 'react-native-gesture-handler';
 
-import type { CameraControls } from '@/hooks/useCameraControls';
 import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useServices } from '@/hooks/useServices';
 import { useTimingActivity } from '@/hooks/useTimingActivity';
 import type { CameraPreviewProps } from '@/services/Camera';
 import { colors } from '@/theme';
+
+import type { CameraControls } from './useCameraControls';
 
 type CameraViewProps = { controls: CameraControls; resizeMode: CameraPreviewProps['resizeMode'] };
 

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { CameraControls } from '@/hooks/useCameraControls';
-
+import type { CameraControls } from './useCameraControls';
 import { IconButton } from '../ui/IconButton';
 
 export function SwitchCameraButton({ controls }: { controls: CameraControls }): ReactNode {

@@ -6,7 +6,7 @@ import { spacing } from '@/theme';
 
 import { LockButton } from './LockButton';
 import { OffsetReadout } from './OffsetReadout';
-import { SplitsSheet } from './SplitsSheet';
+import { SplitsPanel } from './SplitsPanel';
 import type { Comparison } from './useComparison';
 import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
@@ -48,7 +48,7 @@ export function CompareHeader({
       />
       {areSplitsVisible && (
         <Overlay>
-          <SplitsSheet clips={comparison.clips} onClose={() => setAreSplitsVisible(false)} />
+          <SplitsPanel clips={comparison.clips} onClose={() => setAreSplitsVisible(false)} />
         </Overlay>
       )}
     </ScreenHeader>

@@ -38,7 +38,7 @@ export function ComparePicker({ videos, initialVideoIds }: ComparePickerProps): 
     if (await showConfirmation(options)) openStartEditor(video);
   }
 
-  /** A third video replaces B, so A can be held against several others. */
+  /** A third video replaces B, so A can be compared with several others. */
   function toggleVideo(video: VideoSummary): void {
     const otherIds = selectedVideos.filter((other) => other !== video).map(({ id }) => id);
     if (selectedVideos.includes(video)) {

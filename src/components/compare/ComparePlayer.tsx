@@ -1,13 +1,13 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { createMarkerTicks } from '@/components/markerEditor/createMarkerTicks';
+import { useTransportState } from '@/components/player/useTransportState';
 import { type CompareClip, getFrameElapsedMs } from '@/domain/compare/compareClip';
 import { formatTime } from '@/domain/format/formatTime';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
-import { useTransportState } from '@/hooks/useTransportState';
 import { colors, radii, spacing } from '@/theme';
 
-import { MARKER_APPEARANCES } from '../markerEditor/markerAppearances';
 import { FrameButton } from '../player/FrameButton';
 import type { FramePlayer } from '../player/FramePlayer';
 import { PlaybackBar } from '../player/PlaybackBar';
@@ -37,10 +37,7 @@ export function ComparePlayer({
   const videoZoom = useVideoZoom(video.width / video.height);
   const isLandscape = useIsLandscape();
   const [width, setWidth] = useState(0);
-  const ticks = useMemo(
-    () => markers.map(({ timeMs, kind }) => ({ timeMs, color: MARKER_APPEARANCES[kind].color })),
-    [markers],
-  );
+  const ticks = useMemo(() => createMarkerTicks(markers), [markers]);
 
   return (
     <View

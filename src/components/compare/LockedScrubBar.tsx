@@ -1,12 +1,12 @@
 import { type ReactNode, useMemo } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { createMarkerTicks } from '@/components/markerEditor/createMarkerTicks';
 import type { CompareClip } from '@/domain/compare/compareClip';
 import type { Pair } from '@/domain/compare/pair';
 import { getTimelineTimeMs } from '@/domain/compare/timeline';
 
 import type { LockedTransport } from './LockedTransport';
-import { MARKER_APPEARANCES } from '../markerEditor/markerAppearances';
 import { ScrubBar } from '../player/ScrubBar';
 
 type LockedScrubBarProps = {
@@ -20,9 +20,9 @@ export function LockedScrubBar({ clips, transport, style }: LockedScrubBarProps)
   const ticks = useMemo(
     () =>
       transport.timeline.tracks.flatMap((track, index) =>
-        clips[index].markers.map(({ timeMs, kind }) => ({
+        createMarkerTicks(clips[index].markers).map(({ timeMs, color }) => ({
           timeMs: getTimelineTimeMs(track, timeMs),
-          color: MARKER_APPEARANCES[kind].color,
+          color,
         })),
       ),
     [clips, transport],

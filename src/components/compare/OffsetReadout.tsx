@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTransportState } from '@/components/player/useTransportState';
 import { calculateOffsetMs } from '@/domain/compare/compareClip';
 import { formatSeconds } from '@/domain/format/formatTime';
-import { useTransportState } from '@/hooks/useTransportState';
 import { spacing } from '@/theme';
 
 import type { Comparison } from './useComparison';

@@ -10,7 +10,7 @@ import {
 } from '@/hooks/useDialogs';
 
 import { ChoiceDialog } from './ChoiceDialog';
-import { MenuSheet } from './MenuSheet';
+import { MenuPanel } from './MenuPanel';
 import { PromptDialog } from './PromptDialog';
 
 /**
@@ -77,7 +77,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
       <View aria-hidden={menu !== null} collapsable={false} style={styles.content}>
         {children}
       </View>
-      {menu && <MenuSheet key={menu.title} {...menu} onClose={() => setMenu(null)} />}
+      {menu && <MenuPanel key={menu.title} {...menu} onClose={() => setMenu(null)} />}
       {(dialogQueue.length > 0 || isDismissing) && (
         <View collapsable={false} testID="touch-blocker" style={StyleSheet.absoluteFill} />
       )}

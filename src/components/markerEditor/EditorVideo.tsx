@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useTransportState } from '@/components/player/useTransportState';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useTransportState } from '@/hooks/useTransportState';
 
 import { EditorButtons } from './EditorButtons';
 import { useEditorContext } from './EditorContext';

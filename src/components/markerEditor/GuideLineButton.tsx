@@ -12,7 +12,7 @@ import { translateFramePoint } from '../player/zoomGeometry';
 
 const INITIAL_LENGTH_RATIO = 0.6;
 
-/** Returns a vertical line through the centre of the visible part of the frame. */
+/** Returns a vertical line through the center of the visible part of the frame. */
 function createGuideLine({ zoom, layout }: VideoZoom): GuideLine {
   const { scale, center } = zoom.get();
   const visibleHeight = Math.min(layout.view.height, layout.frame.height * scale);

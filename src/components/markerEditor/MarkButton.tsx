@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import type { MarkerKind } from '@/domain/timing/types';
 import { useAppDispatch } from '@/hooks/useAppStore';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useDoubleTapGuard';
 import { useServices } from '@/hooks/useServices';
 import { showToast } from '@/store/toastSlice';
 import { spacing } from '@/theme';
@@ -11,8 +12,6 @@ import { useEditorContext } from './EditorContext';
 import { MARKER_APPEARANCES } from './markerAppearances';
 import { useMarkerEditsContext } from './MarkerEditsContext';
 import { Button, type ButtonProps } from '../ui/Button';
-
-const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 const BUTTON_PROPS: Record<MarkerKind, ButtonProps> = {
   start: { label: 'Set Start', testID: 'set-start', variant: 'secondary', color: 'success' },
@@ -37,7 +36,7 @@ export function MarkButton({ kind, hasIcon = true, style }: MarkButtonProps): Re
     const timeMs = clock.getMonotonicTimeMs();
     const lastPress = lastPressRef.current;
     const isDoubleTap =
-      lastPress?.frameIndex === frameIndex && timeMs - lastPress.timeMs < DOUBLE_TAP_TIMEOUT_MS;
+      lastPress?.frameIndex === frameIndex && timeMs - lastPress.timeMs < DOUBLE_TAP_INTERVAL_MS;
 
     if (!isDoubleTap) {
       lastPressRef.current = { frameIndex, timeMs, isSaved: edits.addMarker(kind) };

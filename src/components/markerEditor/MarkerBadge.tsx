@@ -1,8 +1,8 @@
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useTransportState } from '@/components/player/useTransportState';
 import { getMarkerTimeMs } from '@/domain/timing/frameTable';
-import { useTransportState } from '@/hooks/useTransportState';
 
 import { useEditorContext } from './EditorContext';
 import { getMarkerTitle } from './getMarkerTitle';
@@ -13,7 +13,7 @@ import { VideoToolButton } from '../player/VideoToolButton';
 /** Names the newest marker on the paused frame, if there is one, and opens it for editing. */
 export function MarkerBadge(): ReactNode {
   const { markers, finishResults, lapResults, player } = useEditorContext();
-  const { openMarkerSheet } = useMarkerNavigation();
+  const { openMarkerPanel } = useMarkerNavigation();
   const markersByTimeMs = useMemo(
     () => new Map(markers.map((marker) => [marker.timeMs, marker])),
     [markers],
@@ -36,7 +36,7 @@ export function MarkerBadge(): ReactNode {
       label={`On this frame: ${text}`}
       testID="marker-badge"
       style={styles.badge}
-      onPress={() => openMarkerSheet(marker)}
+      onPress={() => openMarkerPanel(marker)}
     />
   );
 }

@@ -2,20 +2,20 @@ import { useIsFocused } from 'expo-router';
 import { memo, type ReactNode, useMemo, useState } from 'react';
 
 import { useFramePlayer } from '@/components/player/useFramePlayer';
+import { useStaleSheetGuard } from '@/components/sheetPicker/useStaleSheetGuard';
 import { getNearestFrameIndex } from '@/domain/timing/frameTable';
 import { findStartMarker } from '@/domain/timing/markers';
 import { calculateFinishResults, calculateLapResults } from '@/domain/timing/results';
 import type { Marker } from '@/domain/timing/types';
 import type { FrameTable, Video } from '@/domain/video/types';
-import { useStaleSheetGuard } from '@/hooks/useStaleSheetGuard';
 import { useTimingActivity } from '@/hooks/useTimingActivity';
 
+import { createMarkerTicks } from './createMarkerTicks';
 import { EditorContext, type EditorContextValue } from './EditorContext';
 import { EditorLayout } from './EditorLayout';
-import { MARKER_APPEARANCES } from './markerAppearances';
 import { MarkerEditsContext } from './MarkerEditsContext';
 import { type MarkerNavigation, MarkerNavigationContext } from './MarkerNavigationContext';
-import { MarkerSheet } from './MarkerSheet';
+import { MarkerPanel } from './MarkerPanel';
 import { useMarkerEdits } from './useMarkerEdits';
 import { SheetPickerProvider } from '../sheetPicker/SheetPickerProvider';
 import { Overlay } from '../ui/Overlay';
@@ -38,7 +38,7 @@ export const MarkerEditor = memo(function MarkerEditor({
   isStartRequested,
 }: MarkerEditorProps): ReactNode {
   const [focusedMarkerId, setFocusedMarkerId] = useState(initialMarkerId);
-  const [sheetMarker, setSheetMarker] = useState<Marker | null>(null);
+  const [editedMarker, setEditedMarker] = useState<Marker | null>(null);
 
   const initialMarker =
     markers.find(({ id }) => id === initialMarkerId) ?? findStartMarker(markers);
@@ -57,7 +57,7 @@ export const MarkerEditor = memo(function MarkerEditor({
       start: findStartMarker(markers),
       finishResults: calculateFinishResults(markers, video.slowMotionFactor),
       lapResults: calculateLapResults(markers, video.slowMotionFactor),
-      ticks: markers.map(({ timeMs, kind }) => ({ timeMs, color: MARKER_APPEARANCES[kind].color })),
+      ticks: createMarkerTicks(markers),
       player,
     }),
     [markers, player, video],
@@ -67,9 +67,9 @@ export const MarkerEditor = memo(function MarkerEditor({
       transport: player,
       seekToMarker: ({ timeMs }) =>
         player.seekToFrame(getNearestFrameIndex(player.frameTable, timeMs)),
-      openMarkerSheet(marker) {
+      openMarkerPanel(marker) {
         player.pause();
-        setSheetMarker(marker);
+        setEditedMarker(marker);
       },
     }),
     [player],
@@ -84,11 +84,15 @@ export const MarkerEditor = memo(function MarkerEditor({
           </MarkerEditsContext>
         </MarkerNavigationContext>
       </SheetPickerProvider>
-      {sheetMarker && (
+      {editedMarker && (
         <Overlay>
           {/* An Overlay renders its children outside this tree. */}
           <EditorContext value={contextValue}>
-            <MarkerSheet marker={sheetMarker} edits={edits} onClose={() => setSheetMarker(null)} />
+            <MarkerPanel
+              marker={editedMarker}
+              edits={edits}
+              onClose={() => setEditedMarker(null)}
+            />
           </EditorContext>
         </Overlay>
       )}

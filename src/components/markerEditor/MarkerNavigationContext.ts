@@ -8,7 +8,7 @@ import type { Transport } from '../player/Transport';
 export type MarkerNavigation = {
   transport: Transport;
   seekToMarker(marker: Marker): void;
-  openMarkerSheet(marker: Marker): void;
+  openMarkerPanel(marker: Marker): void;
 };
 
 export const MarkerNavigationContext = createContext<MarkerNavigation | null>(null);

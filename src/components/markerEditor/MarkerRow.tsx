@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTransportState } from '@/components/player/useTransportState';
 import { getNearestFrameIndex } from '@/domain/timing/frameTable';
 import type { Marker } from '@/domain/timing/types';
-import { useTransportState } from '@/hooks/useTransportState';
 import { colors, sizes, spacing } from '@/theme';
 
 import { useMarkerNavigation } from './MarkerNavigationContext';
@@ -25,7 +25,7 @@ type MarkerRowProps = { marker: Marker; title: string; testID: string; children:
 
 /** A row of the results with its edit button. It is highlighted while its frame is displayed. */
 export function MarkerRow({ marker, title, testID, children }: MarkerRowProps): ReactNode {
-  const { openMarkerSheet } = useMarkerNavigation();
+  const { openMarkerPanel } = useMarkerNavigation();
   return (
     <View testID={testID} style={styles.row}>
       <CurrentFrameHighlight marker={marker} />
@@ -33,7 +33,7 @@ export function MarkerRow({ marker, title, testID, children }: MarkerRowProps): 
       <Touchable
         aria-label={`Edit ${title}`}
         style={styles.editButton}
-        onPress={() => openMarkerSheet(marker)}
+        onPress={() => openMarkerPanel(marker)}
       >
         <Icon name="ellipsis-vertical" size={16} color="onSurfaceMuted" />
       </Touchable>

@@ -26,13 +26,13 @@ function arePropsEqual(previous: ResultRowProps, next: ResultRowProps): boolean 
 }
 
 export const ResultRow = memo(function ResultRow({ result, columns }: ResultRowProps): ReactNode {
-  const { seekToMarker, openMarkerSheet } = useMarkerNavigation();
+  const { seekToMarker, openMarkerPanel } = useMarkerNavigation();
   const { marker, ordinal, title, isLastLap, values } = createResultRow(result);
   const valueLabels = columns.map((column, index) => `${column.title} ${values[index]}`);
 
   function handleNamePress(): void {
     seekToMarker(marker);
-    if (!marker.label) openMarkerSheet(marker);
+    if (!marker.label) openMarkerPanel(marker);
   }
 
   return (

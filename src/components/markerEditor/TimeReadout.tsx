@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTransportState } from '@/components/player/useTransportState';
 import { formatSeconds, formatTime } from '@/domain/format/formatTime';
 import { calculatePrecisionMs, getMarkerTimeMs } from '@/domain/timing/frameTable';
 import { calculateElapsedMs } from '@/domain/timing/results';
-import { useTransportState } from '@/hooks/useTransportState';
 import { spacing } from '@/theme';
 
 import { useEditorContext } from './EditorContext';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 
+import { useVideoActions } from '@/components/videos/useVideoActions';
 import { calculateSlowMotionFactor, getFilmedFps, getNominalFps } from '@/domain/video/frameRate';
 import type { Video } from '@/domain/video/types';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useVideoActions } from '@/hooks/useVideoActions';
 import { useUpdateVideoMutation } from '@/store/videos/videosApi';
 
 import { describeSlowMotion } from './describeSlowMotion';

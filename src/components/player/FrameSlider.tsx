@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { useTransportState } from '@/hooks/useTransportState';
-
 import { stepFrames, type Transport } from './Transport';
+import { useTransportState } from './useTransportState';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ADJUSTMENT_COUNT = 20;

@@ -10,11 +10,11 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { useServices } from '@/hooks/useServices';
-import { useTransportSharedValue } from '@/hooks/useTransportState';
 import { colors, radii, sizes } from '@/theme';
 
 import { stepFrames, type Transport } from './Transport';
 import { useScrubGesture } from './useScrubGesture';
+import { useTransportSharedValue } from './useTransportState';
 
 /** The drag distance of one frame. */
 const TICK_SPACING = 11;

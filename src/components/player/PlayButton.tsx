@@ -1,8 +1,7 @@
 import { memo, type ReactNode } from 'react';
 
-import { useTransportState } from '@/hooks/useTransportState';
-
 import { isOnLastFrame, type Transport } from './Transport';
+import { useTransportState } from './useTransportState';
 import { IconButton } from '../ui/IconButton';
 
 export const PlayButton = memo(function PlayButton({

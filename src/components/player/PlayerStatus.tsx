@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { useTransportState } from '@/hooks/useTransportState';
 import { colors, spacing } from '@/theme';
 
 import type { FramePlayer } from './FramePlayer';
+import { useTransportState } from './useTransportState';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';

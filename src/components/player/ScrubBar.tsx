@@ -7,12 +7,12 @@ import Svg, { Path } from 'react-native-svg';
 import { clamp } from '@/domain/clamp';
 import { getNearestFrameIndex } from '@/domain/timing/frameTable';
 import type { FrameTable } from '@/domain/video/types';
-import { useTransportSharedValue } from '@/hooks/useTransportState';
 import { colors, type ColorToken, radii, sizes, spacing } from '@/theme';
 
 import { FrameSlider } from './FrameSlider';
 import type { Transport } from './Transport';
 import { useScrubGesture } from './useScrubGesture';
+import { useTransportSharedValue } from './useTransportState';
 
 const THUMB_SIZE = 20;
 const TRACK_INSET = THUMB_SIZE / 2;
@@ -39,7 +39,7 @@ function getCurrentProgress(transport: Transport): number {
   return getProgressAtTime(frameTable, frameTable[transport.getState().frameIndex]);
 }
 
-/** Returns one SVG path per colour, so that the view count does not grow with `ticks`. */
+/** Returns one SVG path per color, so that the view count does not grow with `ticks`. */
 function createTickPaths(
   ticks: readonly ScrubBarTick[],
   frameTable: FrameTable,

@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 
 import { useDialogs } from '@/hooks/useDialogs';
-import { useTransportState } from '@/hooks/useTransportState';
 
 import type { Transport } from './Transport';
+import { useTransportState } from './useTransportState';
 import { Chip } from '../ui/Chip';
 
 const PLAYBACK_SPEEDS = [0.25, 0.5, 1, 1.5, 2];

@@ -9,12 +9,12 @@ import {
 } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useTransportState } from '@/hooks/useTransportState';
 import { colors } from '@/theme';
 
 import { createMoveActions } from './createMoveActions';
 import type { FramePlayer } from './FramePlayer';
 import { PlayerStatus } from './PlayerStatus';
+import { useTransportState } from './useTransportState';
 import type { VideoZoom } from './useVideoZoom';
 import { panZoom, scaleZoom } from './zoomGeometry';
 

@@ -9,7 +9,7 @@ export type Size = { width: number; height: number };
 /** The size of the view, and that of the video frame fitted into it at a scale of 1. */
 export type VideoLayout = { view: Size; frame: Size };
 
-/** `center` is the point of the frame at the centre of the view, so it survives a new layout. */
+/** `center` is the point of the frame at the center of the view, so it survives a new layout. */
 export type Zoom = { scale: number; center: NormalizedPoint };
 
 export const INITIAL_ZOOM: Zoom = { scale: 1, center: { x: 0.5, y: 0.5 } };

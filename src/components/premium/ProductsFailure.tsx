@@ -15,7 +15,7 @@ const STALE_MESSAGE = `Your subscription has not been checked for ${MAX_OFFLINE_
 
 type ProductsFailureProps = { failure: BillingFailure; onRetry(): void };
 
-/** Explains why there is nothing to buy, with the way out. */
+/** Explains why there is nothing to buy, and offers to retry or to go back. */
 export function ProductsFailure({ failure, onRetry }: ProductsFailureProps): ReactNode {
   const dispatch = useAppDispatch();
   const goBack = useGoBack();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CameraControls } from '@/hooks/useCameraControls';
+import type { CameraControls } from '@/components/camera/useCameraControls';
 import { spacing } from '@/theme';
 
 import { OverlayPill } from '../camera/OverlayPill';

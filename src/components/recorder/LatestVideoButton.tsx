@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useVideoList } from '@/hooks/useVideoList';
+import { useVideoList } from '@/components/videos/useVideoList';
 import { colors, sizes } from '@/theme';
 
 import { Touchable } from '../ui/Touchable';

@@ -3,9 +3,9 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
-import type { RecorderState } from '@/hooks/useRecorder';
 import { colors, durationsMs, radii } from '@/theme';
 
+import type { RecorderState } from './useRecorder';
 import { Touchable } from '../ui/Touchable';
 
 const RING_SIZE = 82;

@@ -4,12 +4,11 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { CameraZoomButton } from '@/components/camera/CameraZoomButton';
+import { type CameraPreference, useCameraControls } from '@/components/camera/useCameraControls';
+import { useFreeBytes } from '@/components/camera/useFreeBytes';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { type CameraPreference, useCameraControls } from '@/hooks/useCameraControls';
-import { useFreeBytes } from '@/hooks/useFreeBytes';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
-import { useOpenSavedRecording } from '@/hooks/useOpenSavedRecording';
-import { useRecorder } from '@/hooks/useRecorder';
 import type { CameraDevice } from '@/services/Camera';
 import { selectSettings } from '@/store/settings/settingsSlice';
 import { colors, sizes, spacing } from '@/theme';
@@ -20,10 +19,11 @@ import { LatestVideoButton } from './LatestVideoButton';
 import { RecordButton } from './RecordButton';
 import { RecordingCapacity } from './RecordingCapacity';
 import { RecordingStatus } from './RecordingStatus';
+import { useOpenSavedRecording } from './useOpenSavedRecording';
+import { useRecorder } from './useRecorder';
 import { CameraNotice } from '../camera/CameraNotice';
 import { CameraView } from '../camera/CameraView';
 import { SwitchCameraButton } from '../camera/SwitchCameraButton';
-import { ZoomButton } from '../camera/ZoomButton';
 
 const SCRIM_COLORS = [colors.scrim, colors.transparent, colors.transparent, colors.scrim] as const;
 const SCRIM_LOCATIONS = [0, 0.22, 0.68, 1] as const;
@@ -55,7 +55,7 @@ export function Recorder({ devices }: { devices: CameraDevice[] }): ReactNode {
             <View style={styles.slot}>{isIdle && <CloseRecorderButton variant="overlay" />}</View>
             <RecordingStatus state={state} />
             <View style={styles.slot}>
-              <ZoomButton controls={controls} />
+              <CameraZoomButton controls={controls} />
             </View>
           </View>
           <CameraNotice controls={controls} freeBytes={freeBytes} />

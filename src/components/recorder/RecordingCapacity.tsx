@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatApproximateDuration } from '@/domain/recording/formatApproximateDuration';
+import type { CameraControls } from '@/components/camera/useCameraControls';
+import { formatApproximateDuration } from '@/domain/format/formatApproximateDuration';
 import { estimateRecordableSec } from '@/domain/recording/storage';
-import type { CameraControls } from '@/hooks/useCameraControls';
 import { colors, radii, spacing } from '@/theme';
 
 import { formatPrecision } from '../camera/formatPrecision';

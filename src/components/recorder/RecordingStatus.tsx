@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDuration } from '@/domain/format/formatTime';
 import { useMonotonicTimeMs } from '@/hooks/useMonotonicTimeMs';
-import type { RecorderState } from '@/hooks/useRecorder';
 import { colors, radii, sizes, spacing } from '@/theme';
 
+import type { RecorderState } from './useRecorder';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 

@@ -8,7 +8,7 @@ import { useIsLandscape } from '@/hooks/useIsLandscape';
 
 import { CellEditor } from './CellEditor';
 import { ColumnLayoutPanel } from './ColumnLayoutPanel';
-import { CommentSheet } from './CommentSheet';
+import { CommentPanel } from './CommentPanel';
 import { FindBar } from './FindBar';
 import { SelectionPanel } from './SelectionPanel';
 import { SheetHeader } from './SheetHeader';
@@ -20,7 +20,7 @@ type SheetEditorProps = { sheet: SheetLayout; initialSelection: EditTarget | nul
 
 export function SheetEditor({ sheet, initialSelection }: SheetEditorProps): ReactNode {
   const isLandscape = useIsLandscape();
-  // It leaves room only for a few rows and the field that is being typed in.
+  // This keyboard leaves room only for a few rows and the field that is being typed in.
   const hasLandscapeKeyboard = useKeyboardState((state) => state.isVisible) && isLandscape;
   const gridRef = useRef<SheetGridHandle>(null);
   const editor = useSheetEditor({
@@ -79,7 +79,7 @@ export function SheetEditor({ sheet, initialSelection }: SheetEditorProps): Reac
       {renderPanel()}
       {cell && editor.isCommentOpen && (
         <Overlay>
-          <CommentSheet cell={cell} edits={edits} onClose={editor.closePanel} />
+          <CommentPanel cell={cell} edits={edits} onClose={editor.closePanel} />
         </Overlay>
       )}
     </View>

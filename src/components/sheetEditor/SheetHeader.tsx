@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 
+import { useSheetActions } from '@/components/sheets/useSheetActions';
 import { formatCount } from '@/domain/format/formatQuantity';
 import type { SheetLayout } from '@/domain/sheets/types';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useSheetActions } from '@/hooks/useSheetActions';
 
 import type { CellEditing } from './useCellEditing';
 import { ExportCsvButton } from '../csvExport/ExportCsvButton';

@@ -27,7 +27,7 @@ const KEY_DETAILS: Partial<Record<KeypadKey, { label: string; icon?: IconName }>
   done: { label: 'Done' },
 };
 
-/** In a lower window the keys shrink to the minimum touch target. */
+/** In a shorter window the keys shrink to the minimum touch target. */
 const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
 const KEY_GAP = 6;
 

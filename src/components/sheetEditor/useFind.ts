@@ -38,7 +38,7 @@ export function useFind(sheetId: string, onSelect: (address: CellAddress) => voi
   const matchCount = result?.matches.length ?? 0;
   const currentIndex = Math.min(matchIndex, matchCount - 1);
 
-  // Only new results select a match; a refetch after an edit leaves the selection alone.
+  // Only new results select a match; a refetch after an edit does not change the selection.
   const matchedQuery = matchCount > 0 ? query : null;
   const selectFirstMatch = useEffectEvent(() => result && onSelect({ ...result.matches[0] }));
   useEffect(() => {

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   bestTime: { color: colors.success },
   source: { color: colors.onSurfaceMuted },
   flag: { position: 'absolute' },
-  // The corner where a coloured and a transparent border meet draws a triangle.
+  // The corner where a colored and a transparent border meet draws a triangle.
   commentMarker: {
     position: 'absolute',
     top: 0,

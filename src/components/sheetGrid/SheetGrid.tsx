@@ -31,8 +31,8 @@ type SheetGridProps = GridHandlers & {
 };
 
 /**
- * The grid, virtualised on both axes. The horizontal scroll view lies inside the vertical one,
- * beside the row numbers and the pinned column, so those need no synchronisation. Pass handlers of
+ * The grid, virtualized on both axes. The horizontal scroll view lies inside the vertical one,
+ * beside the row numbers and the pinned column, so those need no synchronization. Pass handlers of
  * constant identity.
  */
 export const SheetGrid = memo(function SheetGrid({

@@ -18,7 +18,7 @@ import { Notice } from '../ui/Notice';
 
 type LapAssignmentProps = { source: VideoResultSource; onSelectOwner(lapOwnerId: string): void };
 
-/** Asks whose the unlabelled laps are, and warns of laps that will be in no row. */
+/** Asks whose the unlabeled laps are, and warns of laps that will be in no row. */
 export function LapAssignment({ source, onSelectOwner }: LapAssignmentProps): ReactNode {
   const { showMenu } = useDialogs();
   const menu = createLapOwnerMenu(source, onSelectOwner);

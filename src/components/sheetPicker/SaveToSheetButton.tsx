@@ -8,12 +8,12 @@ import { calculateLapResults } from '@/domain/timing/results';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { type MenuItem, useDialogs } from '@/hooks/useDialogs';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { useSheetUpdate } from '@/hooks/useSheetUpdate';
 import { useUpdateMarkerMutation } from '@/store/markers/markersApi';
 import { useGetSaveStatusQuery } from '@/store/results/resultsApi';
 import { showErrorToast, showToast } from '@/store/toastSlice';
 
 import { useOpenSheetPicker } from './SheetPickerProvider';
+import { useSheetUpdate } from './useSheetUpdate';
 import { openResultRow } from '../navigation/openResultRow';
 import { Chip, type ChipProps } from '../ui/Chip';
 

@@ -155,7 +155,7 @@ describe('laps', () => {
     expect(await readSheet()).toMatchObject([{ Time: '0:12.340', 'Lap 1': '0:06.780' }]);
   });
 
-  it('asks whose the unlabelled laps are', async () => {
+  it('asks whose the unlabeled laps are', async () => {
     await openVideo([...RACE, LAP]);
 
     await saveRows();
@@ -164,7 +164,7 @@ describe('laps', () => {
     expect(await readSheet()).toMatchObject([{ 'Lap 1': '' }, { 'Lap 1': '0:06.780' }]);
   });
 
-  it('saves unlabelled laps to a sheet whose last save skipped laps', async () => {
+  it('saves unlabeled laps to a sheet whose last save skipped laps', async () => {
     await openVideo([...RACE, { ...LAP, label: 'Maya' }]);
     await pressButton('Save to sheet');
     await pressButton('Laps column: New column');
@@ -225,7 +225,7 @@ describe('after a save', () => {
     expect(await readSheet()).toMatchObject([{ Time: expectedTime }, { Time: '0:12.880' }]);
   });
 
-  it('asks whose a new unlabelled lap is', async () => {
+  it('asks whose a new unlabeled lap is', async () => {
     await addMarker(LAP);
 
     await pressButton('Update sheet');

@@ -7,9 +7,7 @@ import { requiresLapOwner } from '@/domain/results/videoResults';
 import { useConfirmedClose } from '@/hooks/useConfirmedClose';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { useResultWrite } from '@/hooks/useResultWrite';
 import { useServices } from '@/hooks/useServices';
-import { type SheetPickerInput, useSheetPickerForm } from '@/hooks/useSheetPickerForm';
 import { useSaveVideoResultsMutation } from '@/store/results/resultsApi';
 import { spacing } from '@/theme';
 
@@ -17,6 +15,8 @@ import { ColumnMappingList } from './ColumnMappingList';
 import { createLapOwnerMenu } from './createLapOwnerMenu';
 import { LapAssignment } from './LapAssignment';
 import { SheetChoiceList } from './SheetChoiceList';
+import { useResultWrite } from './useResultWrite';
+import { type SheetPickerInput, useSheetPickerForm } from './useSheetPickerForm';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { ErrorState } from '../ui/ErrorState';

@@ -1,9 +1,9 @@
 import { createContext, type ReactNode, use, useCallback, useState } from 'react';
 
-import type { SheetPickerInput } from '@/hooks/useSheetPickerForm';
 import { useGetSaveStatusQuery } from '@/store/results/resultsApi';
 
 import { SheetPicker } from './SheetPicker';
+import type { SheetPickerInput } from './useSheetPickerForm';
 import { Overlay } from '../ui/Overlay';
 
 type PickerOptions = Pick<SheetPickerInput, 'initialSheetId'>;

@@ -3,7 +3,7 @@ import { NO_LAP_OWNER, type VideoResultSource } from '@/domain/results/videoResu
 import { calculateFinishResults } from '@/domain/timing/results';
 import type { MenuItem, MenuOptions } from '@/hooks/useDialogs';
 
-/** Creates the menu that asks which of several finishes the unlabelled laps lead to. */
+/** Creates the menu that asks which of several finishes the unlabeled laps lead to. */
 export function createLapOwnerMenu(
   { markers, slowMotionFactor, lapOwnerId }: VideoResultSource,
   onSelect: (lapOwnerId: string) => unknown,

@@ -4,7 +4,7 @@ import type { ColumnTarget } from '@/domain/results/types';
 import type { Column } from '@/domain/sheets/types';
 import { type MenuItem, useDialogs } from '@/hooks/useDialogs';
 
-/** A menu is not virtualised, so further columns are found by title. */
+/** A menu is not virtualized, so further columns are found by title. */
 const MAX_LISTED_COLUMN_COUNT = 40;
 
 type ColumnTargetMenu = {

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SheetSummary } from '@/domain/sheets/types';
 import { useDialogs } from '@/hooks/useDialogs';
-import { useSheetActions } from '@/hooks/useSheetActions';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { sizes, spacing } from '@/theme';
 
 import { SheetCard } from './SheetCard';
+import { useSheetActions } from './useSheetActions';
 import { SectionLabel } from '../ui/SectionLabel';
 
 /** The manual log, if `sheets` includes it, must be first. */

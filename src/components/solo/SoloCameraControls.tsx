@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CameraControls } from '@/hooks/useCameraControls';
+import { CameraZoomButton } from '@/components/camera/CameraZoomButton';
+import type { CameraControls } from '@/components/camera/useCameraControls';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { spacing } from '@/theme';
@@ -9,7 +10,6 @@ import { spacing } from '@/theme';
 import { createFrameRateItems } from '../camera/createFrameRateItems';
 import { OverlayPill } from '../camera/OverlayPill';
 import { SwitchCameraButton } from '../camera/SwitchCameraButton';
-import { ZoomButton } from '../camera/ZoomButton';
 
 export function SoloCameraControls({ controls }: { controls: CameraControls }): ReactNode {
   const dialogs = useDialogs();
@@ -35,7 +35,7 @@ export function SoloCameraControls({ controls }: { controls: CameraControls }): 
         style={styles.frameRate}
         onPress={showFrameRateMenu}
       />
-      <ZoomButton controls={controls} />
+      <CameraZoomButton controls={controls} />
       <SwitchCameraButton controls={controls} />
     </View>
   );

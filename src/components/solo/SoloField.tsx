@@ -3,8 +3,8 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useHasAccess } from '@/components/premium/useHasAccess';
 import { MAX_FREE_SOLO_CLIP_COUNT } from '@/domain/entitlement/access';
+import { formatApproximateDuration } from '@/domain/format/formatApproximateDuration';
 import { formatDuration } from '@/domain/format/formatTime';
-import { formatApproximateDuration } from '@/domain/recording/formatApproximateDuration';
 import {
   parseSoloField,
   SOLO_FIELD_RANGES,

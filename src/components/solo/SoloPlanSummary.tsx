@@ -1,8 +1,8 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatApproximateDuration } from '@/domain/format/formatApproximateDuration';
 import { formatBytes } from '@/domain/format/formatQuantity';
-import { formatApproximateDuration } from '@/domain/recording/formatApproximateDuration';
 import type { FrameRate } from '@/domain/recording/frameRates';
 import { calculateRecordableBytes, estimateRecordingBytes } from '@/domain/recording/storage';
 import { estimateSoloPlan } from '@/domain/solo/soloPlan';

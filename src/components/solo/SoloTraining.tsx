@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { useCameraControls } from '@/components/camera/useCameraControls';
+import { useFreeBytes } from '@/components/camera/useFreeBytes';
 import { usePremiumGate } from '@/components/premium/usePremiumGate';
 import { createSoloPlan } from '@/domain/solo/soloPlan';
 import type { SoloSettings } from '@/domain/solo/soloSettings';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { useCameraControls } from '@/hooks/useCameraControls';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
-import { useFreeBytes } from '@/hooks/useFreeBytes';
 import type { CameraDevice } from '@/services/Camera';
 import { selectSettings } from '@/store/settings/settingsSlice';
 import { updateSettings } from '@/store/settings/settingsThunks';

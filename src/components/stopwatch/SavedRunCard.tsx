@@ -8,7 +8,7 @@ import type { Run } from '@/domain/stopwatch/stopwatchState';
 import { useListSheetsQuery } from '@/store/sheets/sheetsApi';
 import { radii, sizes, spacing } from '@/theme';
 
-import { RunDetailsSheet } from './RunDetailsSheet';
+import { RunDetailsPanel } from './RunDetailsPanel';
 import { openResultRow } from '../navigation/openResultRow';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -60,7 +60,7 @@ export function SavedRunCard({ run, location }: { run: Run; location: ResultLoca
       />
       {isEditing && (
         <Overlay>
-          <RunDetailsSheet run={run} onClose={() => setIsEditing(false)} />
+          <RunDetailsPanel run={run} onClose={() => setIsEditing(false)} />
         </Overlay>
       )}
     </Card>

@@ -10,7 +10,7 @@ type TouchDownButtonProps = Omit<ButtonProps, 'onPress' | 'onPressIn'> & {
   onTouchDown(touchTimestampMs?: number): void;
 };
 
-/** A button that acts when the finger lands, not when it lifts. */
+/** A button that acts at touch-down, not on release. */
 export function TouchDownButton({ onTouchDown, ...buttonProps }: TouchDownButtonProps): ReactNode {
   const isPressHandledRef = useRef(false);
   return (

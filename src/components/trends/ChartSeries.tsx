@@ -10,7 +10,7 @@ import { ChartMarkers, getMarkerShape } from './ChartMarkers';
 
 type Density = { markerRadius: number; markerOpacity: number; lineBucketWidth: number };
 
-/** As a chart fills, its markers recede and its lines follow the best times of longer intervals. */
+/** With more points, markers are smaller and fainter, and lines use wider buckets. */
 function getDensity(pointCount: number): Density {
   if (pointCount <= 60) return { markerRadius: 4, markerOpacity: 1, lineBucketWidth: 1 };
   if (pointCount <= 150) return { markerRadius: 3, markerOpacity: 0.8, lineBucketWidth: 8 };
@@ -44,13 +44,13 @@ function AreaFill({ vertices, baselineY }: AreaFillProps): ReactNode {
 
 type ChartSeriesProps = {
   points: readonly PlottedPoint[];
-  /** The athletes that get a colour and a line, in the order of seriesColors. */
+  /** The athletes that get a color and a line, in the order of seriesColors. */
   coloredAthletes: readonly string[];
   sources: readonly TimeSource[];
   baselineY: number;
 };
 
-/** The lines and markers of a chart. Athletes without a colour are grey markers behind the rest. */
+/** The lines and markers of a chart. Athletes without a color are gray markers behind the rest. */
 export const ChartSeries = memo(function ChartSeries({
   points,
   coloredAthletes,

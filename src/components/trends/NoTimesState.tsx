@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import type { Trend } from '@/database/trends/trendQueries';
 import { useEditSheetMutation } from '@/store/sheets/sheetEditsApi';
-import type { Trend } from '@/store/trends/trendQueries';
 
-import type { ChoiceList } from './ChoiceSheet';
+import type { ChoiceList } from './ChoicePanel';
 import { Button } from '../ui/Button';
 import { StateMessage } from '../ui/StateMessage';
 

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 
+import type { ColumnOverrides, Trend } from '@/database/trends/trendQueries';
 import { createTrendView, DEFAULT_TREND_FILTER } from '@/domain/trends/trendView';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useTodayStartMs } from '@/hooks/useTodayStartMs';
-import type { ColumnOverrides, Trend } from '@/store/trends/trendQueries';
 
-import { type ChoiceList, ChoiceSheet, getSelectionLabel } from './ChoiceSheet';
+import { type ChoiceList, ChoicePanel, getSelectionLabel } from './ChoicePanel';
 import { createColumnChoices } from './columnChoices';
 import { createFilterChoices } from './filterChoices';
 import { NoTimesState } from './NoTimesState';
@@ -103,7 +103,7 @@ export function SheetTrends({
       {renderBody()}
       {openList && (
         <Overlay>
-          <ChoiceSheet {...openList} onClose={() => setOpenList(null)} />
+          <ChoicePanel {...openList} onClose={() => setOpenList(null)} />
         </Overlay>
       )}
     </>

@@ -16,7 +16,7 @@ const PLOT_HEIGHT = 172;
 const PLOT_INSET = 13;
 const X_LABEL_WIDTH = 110;
 
-/** Centres a label on its tick, except that the labels at the ends stay inside the plot. */
+/** Centers a label on its tick, except that the labels at the ends stay inside the plot. */
 function getXLabelStyle(x: number, index: number, tickCount: number): TextStyle {
   if (tickCount > 1 && index === 0) return { left: 0 };
   if (tickCount > 1 && index === tickCount - 1) return { right: 0 };

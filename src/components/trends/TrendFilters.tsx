@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { TrendView } from '@/domain/trends/trendView';
 import { sizes, spacing } from '@/theme';
 
-import { type ChoiceList, getSelectionLabel } from './ChoiceSheet';
+import { type ChoiceList, getSelectionLabel } from './ChoicePanel';
 import type { FilterChoices } from './filterChoices';
 import { Chip } from '../ui/Chip';
 import type { IconName } from '../ui/Icon';

@@ -1,8 +1,8 @@
+import type { ColumnOverrides, Trend } from '@/database/trends/trendQueries';
 import type { Column } from '@/domain/sheets/types';
 import type { TrendField } from '@/domain/trends/types';
-import type { ColumnOverrides, Trend } from '@/store/trends/trendQueries';
 
-import type { Choice, ChoiceList } from './ChoiceSheet';
+import type { Choice, ChoiceList } from './ChoicePanel';
 
 /** Returns one list of columns for the time and for each field that the user can reassign. */
 export function createColumnChoices(

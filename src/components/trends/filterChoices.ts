@@ -1,6 +1,6 @@
 import type { TrendFilter, TrendView } from '@/domain/trends/trendView';
 
-import type { Choice, ChoiceList } from './ChoiceSheet';
+import type { Choice, ChoiceList } from './ChoicePanel';
 import { getAthleteLabel, getEventLabel, SOURCE_LABELS } from './trendLabels';
 
 const PERIODS_DAYS = [null, 30, 90, 365];

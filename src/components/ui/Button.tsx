@@ -21,7 +21,7 @@ export type ButtonProps = Omit<TouchableProps, 'children'> & {
   label: string;
   icon?: IconName;
   variant?: keyof typeof VARIANTS;
-  /** Overrides the variant's label and icon colour. */
+  /** Overrides the variant's label and icon color. */
   color?: ColorToken;
   size?: 'regular' | 'large';
   isLoading?: boolean;

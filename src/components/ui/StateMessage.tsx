@@ -26,7 +26,7 @@ type StateMessageProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** A centred empty, error, permission or locked state that fills its parent. */
+/** A centered empty, error, permission or locked state that fills its parent. */
 export function StateMessage({
   icon,
   title,

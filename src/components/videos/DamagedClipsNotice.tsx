@@ -8,7 +8,7 @@ import { useDeleteDamagedClipsMutation, useListDamagedClipsQuery } from '@/store
 
 import { Notice } from '../ui/Notice';
 
-/** Reports the recordings that were cut off before their index was written. */
+/** Reports the recordings that were interrupted before their index was written. */
 export function DamagedClipsNotice(): ReactNode {
   const { data: clips = [] } = useListDamagedClipsQuery();
   const [deleteDamagedClips] = useDeleteDamagedClipsMutation();

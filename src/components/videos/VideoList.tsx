@@ -2,7 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatDayHeading, groupVideosByDay } from '@/domain/video/groupVideosByDay';
+import { formatDayHeading } from '@/domain/format/formatDate';
+import { groupVideosByDay } from '@/domain/video/groupVideosByDay';
 import type { VideoSummary } from '@/domain/video/types';
 import { useTodayStartMs } from '@/hooks/useTodayStartMs';
 import { sizes } from '@/theme';

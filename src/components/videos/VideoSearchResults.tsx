@@ -5,9 +5,9 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { searchVideos } from '@/domain/video/searchVideos';
 import type { VideoSummary } from '@/domain/video/types';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
-import { useVideoActions } from '@/hooks/useVideoActions';
 import { sizes } from '@/theme';
 
+import { useVideoActions } from './useVideoActions';
 import { VideoCard } from './VideoCard';
 import { VideoList } from './VideoList';
 import { StateMessage } from '../ui/StateMessage';

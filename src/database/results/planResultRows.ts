@@ -12,8 +12,8 @@ import type {
 } from '@/domain/results/types';
 import type { Column, RowCells } from '@/domain/sheets/types';
 
-import type { Session } from '../Database';
 import { findSavedResults } from './savedResultRepository';
+import type { Session } from '../Database';
 import { listRowCells } from '../sheets/cellRepository';
 import { listColumns } from '../sheets/columnRepository';
 import { createKeySubquery, selectJson } from '../sheets/jsonQueries';
@@ -74,7 +74,7 @@ function createRowContent(
   return { resultId: id, label, lapMarkerIds, values };
 }
 
-/** Works out what writeResultRows would change, and writes nothing. */
+/** Calculates what writeResultRows would change, and writes nothing. */
 export async function planResultRows(
   session: Session,
   { sheetId, sourceId, results, mapping: requestedMapping, mode }: ResultRowsRequest,

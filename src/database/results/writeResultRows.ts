@@ -9,10 +9,10 @@ import type {
 } from '@/domain/results/types';
 import type { ColumnType } from '@/domain/sheets/types';
 
-import type { Session } from '../Database';
 import { planResultRows, type ResultRowsPlan, type ResultRowsRequest } from './planResultRows';
 import { addMissingColumns, assignColumnRoles } from './prepareColumns';
 import { upsertSavedResults } from './savedResultRepository';
+import type { Session } from '../Database';
 import { writeCellValues } from '../sheets/cellRepository';
 import { appendRows, deleteRow, type NewRow, setRowMarker } from '../sheets/rowRepository';
 import { updateSheet } from '../sheets/sheetRepository';
@@ -91,7 +91,7 @@ export async function writeResultRows(
     ...diff.matchedRows,
     ...addedContents.map((content, index) => ({ ...content, row: addedKeys[index] })),
   ];
-  // A deleted row stays on record, so that it is checked again if its deletion is undone.
+  // A deleted row stays in `rows`, so that it is checked again if its deletion is undone.
   const deletedRows = mode === 'update' ? diff.missingRows.map(({ saved }) => saved) : [];
   const rows = [...writtenRows, ...deletedRows];
   await upsertSavedResults(session, { sourceId, sheetId, mapping, rows });

@@ -1,6 +1,6 @@
 import { integer, sqliteTable } from 'drizzle-orm/sqlite-core';
 
-/** Holds at most one row: the app store's last answer. */
+/** Holds at most one row: the app store's last response. */
 export const entitlement = sqliteTable('entitlement', {
   id: integer().primaryKey(),
   premium: integer({ mode: 'boolean' }).notNull(),

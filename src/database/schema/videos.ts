@@ -35,7 +35,7 @@ export const frameTables = sqliteTable('frame_tables', {
   timestampsMs: text({ mode: 'json' }).$type<FrameTable>().notNull(),
 });
 
-/** Files of deleted videos. A row outlives its file, so a crash cannot revive a deleted clip. */
+/** Files of deleted videos. A row outlives its file, so a deleted clip is never adopted. */
 export const fileDeletions = sqliteTable('file_deletions', {
   path: text().primaryKey(),
 });

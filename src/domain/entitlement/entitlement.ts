@@ -1,5 +1,7 @@
+import { MS_PER_DAY } from '../timeUnits';
+
 export const MAX_OFFLINE_DAYS = 7;
-const MAX_AGE_MS = MAX_OFFLINE_DAYS * 24 * 60 * 60 * 1000;
+const MAX_AGE_MS = MAX_OFFLINE_DAYS * MS_PER_DAY;
 
 /** The subscription as the app store reports it. An ended subscription keeps its `expiresAt`. */
 export type Entitlement = { premium: boolean; expiresAt: number | null };

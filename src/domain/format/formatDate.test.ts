@@ -1,4 +1,9 @@
-import { findRelativeDayName, formatIsoDate, formatShortDate } from './formatDate';
+import {
+  findRelativeDayName,
+  formatDayHeading,
+  formatIsoDate,
+  formatShortDate,
+} from './formatDate';
 
 const NOW_MS = new Date(2027, 0, 9, 0, 30).getTime();
 
@@ -19,4 +24,13 @@ it.each([
   [7, null],
 ])('names January %d as %s on January 9', (day, expected) => {
   expect(findRelativeDayName(new Date(2027, 0, day, 23).getTime(), NOW_MS)).toBe(expected);
+});
+
+it.each([
+  [new Date(2027, 0, 9), 'Today'],
+  [new Date(2027, 0, 8), 'Yesterday'],
+  [new Date(2027, 0, 7), 'Thursday 7 January'],
+  [new Date(2026, 11, 31), 'Thursday 31 December 2026'],
+])('formats the day heading of %s as %s', (date, expected) => {
+  expect(formatDayHeading(date.getTime(), new Date(2027, 0, 9, 16).getTime())).toBe(expected);
 });

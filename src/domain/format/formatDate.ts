@@ -21,3 +21,10 @@ export function findRelativeDayName(timeMs: number, nowMs: number): string | nul
   if (now.subtract(1, 'day').isSame(timeMs, 'day')) return 'Yesterday';
   return null;
 }
+
+/** Formats as "Today", "Yesterday" or "Thursday 7 January", with the year if it is not current. */
+export function formatDayHeading(timeMs: number, nowMs: number): string {
+  const day = dayjs(timeMs);
+  const template = day.isSame(nowMs, 'year') ? 'dddd D MMMM' : 'dddd D MMMM YYYY';
+  return findRelativeDayName(timeMs, nowMs) ?? day.format(template);
+}

@@ -1,6 +1,6 @@
 import { suggestValues } from './suggestValues';
 
-it('lists each value once, commonest first', () => {
+it('lists each value once, most frequent first', () => {
   expect(suggestValues('', ['Maya', '', 'Jonas', 'Jonas'])).toEqual(['Jonas', 'Maya']);
 });
 

@@ -2,7 +2,7 @@ import { getNameKey, MAX_NAME_LENGTH } from '../names';
 
 const MAX_SUGGESTION_COUNT = 8;
 
-/** Returns the `columnValues` that complete `text`, ignoring case and spacing, commonest first. */
+/** Returns the `columnValues` that complete `text`, by name key, most frequent first. */
 export function suggestValues(text: string, columnValues: readonly string[]): string[] {
   const countsByValue = new Map<string, number>();
   for (const value of columnValues) {

@@ -4,7 +4,7 @@ import { getSortedMarkers } from '../timing/markers';
 import { calculateFinishResults, calculateLapResults, type LapResult } from '../timing/results';
 import type { Marker } from '../timing/types';
 
-/** The `lapOwnerId` that leaves unlabelled laps out of every row. */
+/** The `lapOwnerId` that leaves unlabeled laps out of every row. */
 export const NO_LAP_OWNER = 'none';
 
 /** What a video's rows hold besides its markers. */
@@ -12,7 +12,7 @@ export type VideoResultDetails = {
   /** The clip's local date, fixed when it is recorded or else at its first save to a sheet. */
   date: string;
   event: string | null;
-  /** The finish marker that unlabelled laps lead to, NO_LAP_OWNER, or null if not chosen. */
+  /** The finish marker that unlabeled laps lead to, NO_LAP_OWNER, or null if not chosen. */
   lapOwnerId: string | null;
 };
 
@@ -21,13 +21,13 @@ export type VideoResultSource = VideoResultDetails & {
   slowMotionFactor: number;
 };
 
-function hasUnlabelledLaps(markers: readonly Marker[]): boolean {
+function hasUnlabeledLaps(markers: readonly Marker[]): boolean {
   return markers.some(({ kind, label }) => kind === 'lap' && label === null);
 }
 
-/** Returns true if unlabelled laps could lead to any of several finishes. */
+/** Returns true if unlabeled laps could lead to any of several finishes. */
 export function hasAmbiguousLaps(markers: readonly Marker[]): boolean {
-  return hasUnlabelledLaps(markers) && getSortedMarkers(markers, 'finish').length > 1;
+  return hasUnlabeledLaps(markers) && getSortedMarkers(markers, 'finish').length > 1;
 }
 
 /** Returns true if the user has to choose a `lapOwnerId` before laps can be saved. */
@@ -41,7 +41,7 @@ export function requiresLapOwner({ markers, lapOwnerId }: VideoResultSource): bo
 /** Returns the `lapOwnerId` to store. An only finish keeps its laps when another is added. */
 export function getEffectiveLapOwnerId({ markers, lapOwnerId }: VideoResultSource): string | null {
   const finishes = getSortedMarkers(markers, 'finish');
-  return finishes.length === 1 && hasUnlabelledLaps(markers) ? finishes[0].id : lapOwnerId;
+  return finishes.length === 1 && hasUnlabeledLaps(markers) ? finishes[0].id : lapOwnerId;
 }
 
 function listMarkedLaps({ markers, slowMotionFactor, lapOwnerId }: VideoResultSource): LapResult[] {
@@ -50,9 +50,9 @@ function listMarkedLaps({ markers, slowMotionFactor, lapOwnerId }: VideoResultSo
 
 /** Counts the laps that lead to no finish, apart from those whose owner is the user's choice. */
 export function countUnassignedLaps(source: VideoResultSource): number {
-  const ignoresUnlabelled = source.lapOwnerId === NO_LAP_OWNER || requiresLapOwner(source);
+  const ignoresUnlabeled = source.lapOwnerId === NO_LAP_OWNER || requiresLapOwner(source);
   return listMarkedLaps(source).filter(
-    ({ finishId, marker }) => finishId === null && (marker.label !== null || !ignoresUnlabelled),
+    ({ finishId, marker }) => finishId === null && (marker.label !== null || !ignoresUnlabeled),
   ).length;
 }
 

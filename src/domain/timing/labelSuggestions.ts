@@ -1,5 +1,5 @@
-import { getNameKey } from '../names';
 import type { Marker } from './types';
+import { getNameKey } from '../names';
 
 const MAX_SUGGESTION_COUNT = 12;
 
@@ -13,9 +13,9 @@ export function listLabelSuggestions(
   recentLabels: readonly string[],
   query: string,
 ): string[] {
-  const labelledMarkers =
+  const labeledMarkers =
     marker.kind === 'finish' ? markers.filter(({ kind }) => kind === 'finish') : [marker];
-  const excludedKeys = new Set(labelledMarkers.map(({ label }) => getNameKey(label ?? '')));
+  const excludedKeys = new Set(labeledMarkers.map(({ label }) => getNameKey(label ?? '')));
   const queryKey = getNameKey(query);
 
   const suggestions: string[] = [];

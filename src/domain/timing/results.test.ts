@@ -70,19 +70,19 @@ describe('calculateLapResults', () => {
     ]);
   });
 
-  it('assigns unlabelled laps to the only finish', () => {
+  it('assigns unlabeled laps to the only finish', () => {
     const markers = createRace(['lap', 3000], ['finish', 8000, 'Maya']);
 
     expect(calculateLapResults(markers, 1).map(({ lapTimeMs }) => lapTimeMs)).toEqual([2000, 5000]);
   });
 
-  it('assigns unlabelled laps to none of several finishes', () => {
+  it('assigns unlabeled laps to none of several finishes', () => {
     const markers = createRace(['lap', 3000], ['finish', 7000], ['finish', 8000]);
 
     expect(calculateLapResults(markers, 1)).toMatchObject([{ finishId: null }]);
   });
 
-  it('assigns unlabelled laps to unlabelledLapsFinishId', () => {
+  it('assigns unlabeled laps to unlabeledLapsFinishId', () => {
     const markers = createRace(['lap', 3000], ['finish', 7000], ['finish', 8000]);
 
     expect(calculateLapResults(markers, 1, markers[3].id)).toMatchObject([

@@ -1,6 +1,6 @@
-import { getNameKey } from '../names';
 import { compareMarkers, findStartMarker, getSortedMarkers } from './markers';
 import type { Marker } from './types';
+import { getNameKey } from '../names';
 
 export type FinishResult = {
   marker: Marker;
@@ -60,12 +60,12 @@ export function calculateFinishResults(
 
 function groupLapsByCompetitor(
   markers: readonly Marker[],
-  unlabelledLapsFinishId: string | null,
+  unlabeledLapsFinishId: string | null,
 ): Competitor[] {
   const finishes = getSortedMarkers(markers, 'finish');
-  const unlabelledLapsFinish =
-    finishes.length === 1 ? finishes[0] : finishes.find(({ id }) => id === unlabelledLapsFinishId);
-  const finishesByNameKey = new Map([['', unlabelledLapsFinish]]);
+  const unlabeledLapsFinish =
+    finishes.length === 1 ? finishes[0] : finishes.find(({ id }) => id === unlabeledLapsFinishId);
+  const finishesByNameKey = new Map([['', unlabeledLapsFinish]]);
   for (const finish of finishes) {
     const nameKey = getNameKey(finish.label ?? '');
     if (!finishesByNameKey.has(nameKey)) finishesByNameKey.set(nameKey, finish);
@@ -91,20 +91,20 @@ function getLapEndMarkers({ laps, finish }: Competitor): Marker[] {
 }
 
 /**
- * Returns every lap in time order, with lap times calculated per competitor. Labelled laps lead to
- * the first finish with that label. Unlabelled laps lead to the only finish or, if there are
- * several, to `unlabelledLapsFinishId`.
+ * Returns every lap in time order, with lap times calculated per competitor. Labeled laps lead to
+ * the first finish with that label. Unlabeled laps lead to the only finish or, if there are
+ * several, to `unlabeledLapsFinishId`.
  */
 export function calculateLapResults(
   markers: readonly Marker[],
   slowMotionFactor: number,
-  unlabelledLapsFinishId: string | null = null,
+  unlabeledLapsFinishId: string | null = null,
 ): LapResult[] {
   const start = findStartMarker(markers);
   if (!start) return [];
 
   const results: LapResult[] = [];
-  for (const competitor of groupLapsByCompetitor(markers, unlabelledLapsFinishId)) {
+  for (const competitor of groupLapsByCompetitor(markers, unlabeledLapsFinishId)) {
     const { finish } = competitor;
     let previousElapsedMs = 0;
     getLapEndMarkers(competitor).forEach((marker, index) => {

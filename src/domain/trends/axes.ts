@@ -3,10 +3,10 @@ import dayjs from 'dayjs';
 import type { Interval } from './scale';
 import { formatInteger } from '../format/formatQuantity';
 import { formatSeconds, formatTime } from '../format/formatTime';
+import { MS_PER_DAY, MS_PER_HOUR } from '../timeUnits';
 
 export type Tick = { value: number; label: string };
 
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
 const MAX_DAY_LABEL_SPAN_DAYS = 300;
 
 const MAX_TIME_STEP_COUNT = 4;
@@ -14,7 +14,7 @@ const TIME_STEPS_MS = [
   ...[10, 20, 50, 100, 200, 500],
   ...[1, 2, 5, 10, 15, 30].map((seconds) => seconds * 1000),
   ...[1, 2, 5, 10, 15, 30].map((minutes) => minutes * 60_000),
-  ...[1, 2, 5, 10, 25, 100, 250].map((hours) => hours * 3_600_000),
+  ...[1, 2, 5, 10, 25, 100, 250].map((hours) => hours * MS_PER_HOUR),
 ];
 
 /** Returns the days since 1970-01-01. An ISO date parses as UTC, so no time zone is involved. */

@@ -21,7 +21,7 @@ it('draws a faster time lower', () => {
   expect(points.map(({ y }) => y)).toEqual([0, 75, 100]);
 });
 
-it('centres a single point', () => {
+it('centers a single point', () => {
   expect(plotPoints([{ timeMs: 12_340 }])).toMatchObject([{ x: 50, y: 50 }]);
 });
 

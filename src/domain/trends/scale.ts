@@ -1,6 +1,6 @@
 export type Interval = { start: number; end: number };
 
-/** Returns the linear map from `domain` to `range`. A zero-length domain maps to the centre. */
+/** Returns the linear map from `domain` to `range`. A zero-length domain maps to the center. */
 export function createScale(domain: Interval, range: Interval): (value: number) => number {
   if (domain.start === domain.end) return () => (range.start + range.end) / 2;
   const factor = (range.end - range.start) / (domain.end - domain.start);

@@ -21,7 +21,7 @@ function getBestPoint(points: readonly TrendPoint[]): TrendPoint {
 /** `points` must be in chronological order and not empty. */
 export function summarizePoints(points: readonly TrendPoint[]): TrendSummary {
   const best = getBestPoint(points);
-  // Hand timing runs fast, so a time from another source is no evidence of an improvement.
+  // Manual times are biased low, so a time from another source shows no improvement.
   const earlierPoints = points
     .slice(0, points.indexOf(best))
     .filter(({ athlete, source }) => athlete === best.athlete && source === best.source);

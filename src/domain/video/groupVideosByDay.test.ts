@@ -1,4 +1,4 @@
-import { formatDayHeading, groupVideosByDay } from './groupVideosByDay';
+import { groupVideosByDay } from './groupVideosByDay';
 
 it('starts a group at each local midnight', () => {
   const items = groupVideosByDay([
@@ -8,13 +8,4 @@ it('starts a group at each local midnight', () => {
   ]);
 
   expect(items.map(({ kind }) => kind)).toEqual(['day', 'video', 'video', 'day', 'video']);
-});
-
-it.each([
-  [new Date(2027, 0, 9), 'Today'],
-  [new Date(2027, 0, 8), 'Yesterday'],
-  [new Date(2027, 0, 7), 'Thursday 7 January'],
-  [new Date(2026, 11, 31), 'Thursday 31 December 2026'],
-])('formats %s as %s', (date, expected) => {
-  expect(formatDayHeading(date.getTime(), new Date(2027, 0, 9, 16).getTime())).toBe(expected);
 });

@@ -8,7 +8,7 @@ import { colors, radii, spacing } from '@/theme';
 
 import type { DatePickerProps } from '../DatePicker';
 
-/** In a lower window, as in landscape, the wheel replaces the calendar. */
+/** In a shorter window, as in landscape, the wheel replaces the calendar. */
 const MIN_CALENDAR_WINDOW_HEIGHT = 480;
 
 /** Noon exists on every local date; a daylight-saving change can skip midnight. */

@@ -1,7 +1,7 @@
 import { ApiError } from '@/api/ApiError';
 import { getRetryDelayMs } from '@/domain/backup/transfer';
 
-/** Spaces out the attempts of one job, with a delay that grows with each consecutive failure. */
+/** Schedules the attempts of one job, with a delay that grows with each consecutive failure. */
 export class Backoff {
   failureCount = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;

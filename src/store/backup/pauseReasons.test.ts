@@ -6,7 +6,7 @@ import {
   listChunkOffsetsMiB,
   startBackupApp,
   UPLOAD_ROUTE,
-} from '@dev/testing/backupTesting';
+} from '@dev/testing/backup/backupHelpers';
 import type { TestApp } from '@dev/testing/startTestApp';
 
 import { beginTimingActivity, endTimingActivity } from '../activitySlice';

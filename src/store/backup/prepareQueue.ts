@@ -5,7 +5,7 @@ import { changeBackupState } from '@/database/backup/uploadRepository';
 import { invalidateVideos } from './invalidateVideos';
 import type { QueueContext } from './QueueContext';
 
-/** While backup is on, queues the new videos and any upload that the end of a process cut off. */
+/** While backup is on, queues the new videos and any upload that the end of a process interrupted. */
 export async function enqueueNewVideos({
   database,
   dispatch,

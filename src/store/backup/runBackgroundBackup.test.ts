@@ -3,7 +3,7 @@ import {
   advanceQueue,
   getBackupState,
   startBackupApp,
-} from '@dev/testing/backupTesting';
+} from '@dev/testing/backup/backupHelpers';
 import { relaunchServices } from '@dev/testing/createTestServices';
 import { startTestApp } from '@dev/testing/startTestApp';
 

@@ -8,7 +8,7 @@ import {
   listChunkOffsetsMiB,
   startBackupApp,
   UPLOAD_ROUTE,
-} from '@dev/testing/backupTesting';
+} from '@dev/testing/backup/backupHelpers';
 import { relaunchApp, type TestApp } from '@dev/testing/startTestApp';
 
 import { storeEntitlement } from '../entitlement/entitlementThunks';

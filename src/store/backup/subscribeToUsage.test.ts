@@ -3,7 +3,7 @@ import {
   advanceQueue,
   getCredentials,
   startBackupApp,
-} from '@dev/testing/backupTesting';
+} from '@dev/testing/backup/backupHelpers';
 
 import { selectUsage } from './backupSlice';
 import { subscribeToUsage } from './subscribeToUsage';

@@ -12,7 +12,7 @@ import {
   listChunkOffsetsMiB,
   startBackupApp,
   UPLOAD_ROUTE,
-} from '@dev/testing/backupTesting';
+} from '@dev/testing/backup/backupHelpers';
 import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
 import { backupApi } from './backupApi';

@@ -11,8 +11,8 @@ import {
   listChunkOffsetsMiB,
   startBackupApp,
   UPLOAD_ROUTE,
-} from '@dev/testing/backupTesting';
-import { hashBytes } from '@dev/testing/hashBytes';
+} from '@dev/testing/backup/backupHelpers';
+import { hashBytes } from '@dev/testing/backup/hashBytes';
 import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
 import { selectTransfer } from './backupSlice';

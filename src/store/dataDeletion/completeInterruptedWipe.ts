@@ -1,8 +1,8 @@
+import { wipeLocalData } from './wipeLocalData';
 import { loadIdentity } from '../identity/identityThunks';
 import type { AppThunk } from '../types';
-import { wipeLocalData } from './wipeLocalData';
 
-/** Loads the identity, and completes a wipe that the end of the process cut off. */
+/** Loads the identity, and completes a wipe that the end of the process interrupted. */
 export function completeInterruptedWipe(): AppThunk {
   return async (dispatch) => {
     try {

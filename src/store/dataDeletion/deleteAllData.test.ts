@@ -15,7 +15,7 @@ import {
   listChunkOffsetsMiB,
   startBackupApp,
   UPLOAD_ROUTE,
-} from '@dev/testing/backupTesting';
+} from '@dev/testing/backup/backupHelpers';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
 import { listStoredPaths } from '@dev/testing/videoLibrary';
@@ -67,7 +67,7 @@ describe('the local wipe', () => {
     expect(listNonEmptyTables(app)).toEqual([]);
   });
 
-  it('leaves no readable remains in the database and WAL files', async () => {
+  it('leaves no deleted content in the database and WAL files', async () => {
     const directory = mkdtempSync(path.join(tmpdir(), 'splitframe-'));
     const listFilesWithName = () =>
       readdirSync(directory).filter((fileName) =>

@@ -1,8 +1,8 @@
 import { saveEntitlement } from '@/database/entitlementRepository';
 import { createCachedEntitlement, type Entitlement } from '@/domain/entitlement/entitlement';
 
-import type { AppThunk } from '../types';
 import { advanceEntitlementAge, selectEntitlement, setEntitlement } from './entitlementSlice';
+import type { AppThunk } from '../types';
 
 function persistEntitlement(): AppThunk {
   return async (_dispatch, getState, { database }) => {
@@ -16,7 +16,7 @@ function persistEntitlement(): AppThunk {
   };
 }
 
-/** Applies and caches an answer from the app store. */
+/** Applies and caches a response from the app store. */
 export function storeEntitlement(entitlement: Entitlement): AppThunk {
   return async (dispatch, _getState, { services: { clock } }) => {
     const cached = createCachedEntitlement(entitlement, clock.getWallTimeMs());
@@ -41,15 +41,15 @@ function fetchEntitlement(): AppThunk {
   return async (dispatch, getState, { services }) => {
     const { revision } = getState().entitlement;
     const entitlement = await services.billing.getEntitlement().catch(() => null);
-    // A purchase that completed during the request is newer than this answer.
+    // A purchase that completed during the request is newer than this response.
     const isSuperseded = getState().entitlement.revision !== revision;
     if (entitlement && !isSuperseded) await dispatch(storeEntitlement(entitlement));
   };
 }
 
 /**
- * Ages the cached entitlement synchronously, then replaces it with the app store's answer. If the
- * store does not answer, the cache stays. Never rejects.
+ * Ages the cached entitlement synchronously, then replaces it with the app store's response. If the
+ * store does not respond, the cache stays. Never rejects.
  */
 export function refreshEntitlement(): AppThunk {
   return async (dispatch) => {

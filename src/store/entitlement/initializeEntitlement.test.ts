@@ -1,4 +1,5 @@
 import type { Entitlement } from '@/domain/entitlement/entitlement';
+import { MS_PER_DAY } from '@/domain/timeUnits';
 import { MONTHLY_PRODUCT_ID } from '@dev/fakes/FakeBilling';
 import { activatePremium, startPremiumApp } from '@dev/testing/activatePremium';
 import { createTestServices } from '@dev/testing/createTestServices';
@@ -7,8 +8,6 @@ import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestA
 import { selectPremiumStatus } from './entitlementSlice';
 import { refreshEntitlement } from './entitlementThunks';
 import { resetAppState } from '../rootReducer';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function getStatus({ store }: TestApp) {
   return selectPremiumStatus(store.getState());
@@ -30,8 +29,8 @@ async function resumeApp({ services }: TestApp, sleepMs: number) {
 
 describe('offline', () => {
   it.each([
-    { elapsedMs: 7 * DAY_MS - 1, expected: 'active' },
-    { elapsedMs: 7 * DAY_MS, expected: 'stale' },
+    { elapsedMs: 7 * MS_PER_DAY - 1, expected: 'active' },
+    { elapsedMs: 7 * MS_PER_DAY, expected: 'stale' },
   ])(
     'is $expected at a launch $elapsedMs ms after the last check',
     async ({ elapsedMs, expected }) => {
@@ -44,7 +43,7 @@ describe('offline', () => {
   it('becomes stale after exactly 7 days while the app stays open', async () => {
     const app = await startOfflinePremiumApp();
 
-    await jest.advanceTimersByTimeAsync(7 * DAY_MS - 1);
+    await jest.advanceTimersByTimeAsync(7 * MS_PER_DAY - 1);
     expect(getStatus(app)).toBe('active');
     await jest.advanceTimersByTimeAsync(1);
     expect(getStatus(app)).toBe('stale');
@@ -53,38 +52,38 @@ describe('offline', () => {
   it('counts the time that the phone slept', async () => {
     const app = await startOfflinePremiumApp();
 
-    await resumeApp(app, 7 * DAY_MS);
+    await resumeApp(app, 7 * MS_PER_DAY);
 
     expect(getStatus(app)).toBe('stale');
   });
 
   it('is not extended by setting the clock back while the app is open', async () => {
     const app = await startOfflinePremiumApp();
-    await jest.advanceTimersByTimeAsync(6 * DAY_MS);
+    await jest.advanceTimersByTimeAsync(6 * MS_PER_DAY);
 
-    app.services.clock.shiftWallTime(-30 * DAY_MS);
-    await jest.advanceTimersByTimeAsync(DAY_MS);
+    app.services.clock.shiftWallTime(-30 * MS_PER_DAY);
+    await jest.advanceTimersByTimeAsync(MS_PER_DAY);
 
     expect(getStatus(app)).toBe('stale');
   });
 
   it('is not extended by setting the clock back between launches', async () => {
-    const appOnDaySix = await relaunchApp(await startOfflinePremiumApp(), 6 * DAY_MS);
+    const appOnDaySix = await relaunchApp(await startOfflinePremiumApp(), 6 * MS_PER_DAY);
 
-    const appWithEarlierClock = await relaunchApp(appOnDaySix, -30 * DAY_MS);
-    const appOnDaySeven = await relaunchApp(appWithEarlierClock, DAY_MS);
+    const appWithEarlierClock = await relaunchApp(appOnDaySix, -30 * MS_PER_DAY);
+    const appOnDaySeven = await relaunchApp(appWithEarlierClock, MS_PER_DAY);
 
     expect(getStatus(appOnDaySeven)).toBe('stale');
   });
 
   it('stays stale after the clock is set back', async () => {
-    const staleApp = await relaunchApp(await startOfflinePremiumApp(), 8 * DAY_MS);
+    const staleApp = await relaunchApp(await startOfflinePremiumApp(), 8 * MS_PER_DAY);
 
-    expect(getStatus(await relaunchApp(staleApp, -8 * DAY_MS))).toBe('stale');
+    expect(getStatus(await relaunchApp(staleApp, -8 * MS_PER_DAY))).toBe('stale');
   });
 
   it('becomes active again on reconnecting', async () => {
-    const app = await relaunchApp(await startOfflinePremiumApp(), 8 * DAY_MS);
+    const app = await relaunchApp(await startOfflinePremiumApp(), 8 * MS_PER_DAY);
 
     app.services.faults.setActive('offline', false);
     await jest.advanceTimersByTimeAsync(0);
@@ -106,19 +105,19 @@ describe('online', () => {
   it('expires when the store reports that the subscription ended', async () => {
     const app = await startPremiumApp();
 
-    await resumeApp(app, 366 * DAY_MS);
+    await resumeApp(app, 366 * MS_PER_DAY);
 
     expect(getStatus(app)).toBe('expired');
   });
 
-  it('launches with the cached entitlement while the store does not answer', async () => {
+  it('launches with the cached entitlement while the store does not respond', async () => {
     const app = await startPremiumApp();
     jest.spyOn(app.services.billing, 'getEntitlement').mockReturnValue(new Promise(() => {}));
 
     expect(getStatus(await relaunchApp(app, 0))).toBe('active');
   });
 
-  it('ignores an answer that was requested before a purchase', async () => {
+  it('ignores a response that was requested before a purchase', async () => {
     const services = createTestServices();
     const answer = Promise.withResolvers<Entitlement>();
     jest.spyOn(services.billing, 'getEntitlement').mockReturnValue(answer.promise);

@@ -1,13 +1,14 @@
 import { findEntitlement } from '@/database/entitlementRepository';
 import { getPremiumStatus, getRemainingValidityMs } from '@/domain/entitlement/entitlement';
+import { MS_PER_HOUR } from '@/domain/timeUnits';
 import type { NetworkStatus } from '@/services/Network';
 
-import { addAppListener } from '../addAppListener';
-import type { AppThunk } from '../types';
 import { selectEntitlement, setEntitlement } from './entitlementSlice';
 import { refreshEntitlement } from './entitlementThunks';
+import { addAppListener } from '../addAppListener';
+import type { AppThunk } from '../types';
 
-const REFRESH_INTERVAL_MS = 60 * 60 * 1000;
+const REFRESH_INTERVAL_MS = MS_PER_HOUR;
 
 /** While premium is active, refreshes it periodically and at the moment that it becomes stale. */
 function refreshOnTimer(): AppThunk<void> {

@@ -4,7 +4,7 @@ import {
   getCredentials,
   getRemoteBackups,
   startBackupApp,
-} from '@dev/testing/backupTesting';
+} from '@dev/testing/backup/backupHelpers';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { relaunchApp, startTestApp } from '@dev/testing/startTestApp';
 

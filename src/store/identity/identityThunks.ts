@@ -7,7 +7,7 @@ import type { AppThunk } from '../types';
 
 /** In the secure storage. */
 export const IDENTITY_STORAGE_KEY = 'identity';
-/** In the key-value storage. It is a copy, and the secure storage wins if they differ. */
+/** In the key-value storage. It is a copy, and the secure storage takes precedence. */
 export const INSTALL_ID_STORAGE_KEY = 'installId';
 
 function applyIdentity(identity: Identity): AppThunk {

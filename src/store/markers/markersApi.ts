@@ -54,7 +54,7 @@ export const markersApi = databaseApi.injectEndpoints({
         database.read((session) => listMarkers(session, videoId)),
       ),
       providesTags: (_result, _error, videoId) => [{ type: 'Markers', id: videoId }],
-      // It compares by index, so an insertion would copy every later marker.
+      // Structural sharing compares by index, so an insertion would copy every later marker.
       structuralSharing: false,
     }),
 

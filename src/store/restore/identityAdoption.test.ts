@@ -11,7 +11,7 @@ import {
   startBackupApp,
   startRestore,
   UPLOAD_ROUTE,
-} from '@dev/testing/backupTesting';
+} from '@dev/testing/backup/backupHelpers';
 import { relaunchApp, startTestApp } from '@dev/testing/startTestApp';
 
 import { deleteAllData } from '../dataDeletion/deleteAllData';

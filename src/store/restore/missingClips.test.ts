@@ -12,7 +12,7 @@ import {
   startBackupApp,
   startRestore,
   updateVideo,
-} from '@dev/testing/backupTesting';
+} from '@dev/testing/backup/backupHelpers';
 import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
 import { listStoredPaths } from '@dev/testing/videoLibrary';
 

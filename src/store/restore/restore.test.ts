@@ -17,8 +17,8 @@ import {
   startBackupApp,
   startRestore,
   updateVideo,
-} from '@dev/testing/backupTesting';
-import { hashBytes } from '@dev/testing/hashBytes';
+} from '@dev/testing/backup/backupHelpers';
+import { hashBytes } from '@dev/testing/backup/hashBytes';
 import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
 import { planRestore } from './planRestore';

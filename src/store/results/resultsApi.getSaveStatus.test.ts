@@ -25,7 +25,7 @@ it.each([
   ['moving the start', () => race.changeMarker('start', { timeMs: 1020 })],
   ['renaming a finish', () => race.changeMarker('maya', { label: 'Maja' })],
   ['adding a finish', () => race.addMarker('priya', 'finish', 14_020)],
-  ['adding a labelled lap', () => race.addMarker('lap', 'lap', 7780, 'Maya')],
+  ['adding a labeled lap', () => race.addMarker('lap', 'lap', 7780, 'Maya')],
   ['deleting a finish', () => race.deleteMarker('jonas')],
   [
     'changing slowMotionFactor',

@@ -130,7 +130,7 @@ it('leaves no new sheet and shows an error, whichever statement fails', async ()
 });
 
 describe('laps', () => {
-  it('saves labelled laps with the finish of that label', async () => {
+  it('saves labeled laps with the finish of that label', async () => {
     await race.addMarker('lap-1', 'lap', 7780, 'maya');
     await race.addMarker('lap-2', 'lap', 8000, 'Jonas');
 
@@ -142,7 +142,7 @@ describe('laps', () => {
     ]);
   });
 
-  it('saves unlabelled laps with the chosen finish', async () => {
+  it('saves unlabeled laps with the chosen finish', async () => {
     await race.addMarker('lap', 'lap', 8000);
 
     await race.saveResults({ lapOwnerId: 'jonas' });
@@ -150,7 +150,7 @@ describe('laps', () => {
     expect(await race.readSheet()).toMatchObject([{ 'Lap 1': '' }, { 'Lap 1': '0:07.000' }]);
   });
 
-  it('keeps unlabelled laps with the only finish after a second is added', async () => {
+  it('keeps unlabeled laps with the only finish after a second is added', async () => {
     await race.deleteMarker('maya');
     await race.addMarker('lap', 'lap', 8000);
     await race.saveResults();
@@ -161,7 +161,7 @@ describe('laps', () => {
     expect(await race.readSheet()).toMatchObject([{ 'Lap 1': '0:07.000' }, { 'Lap 1': '' }]);
   });
 
-  it('requires an owner for an unlabelled lap added after the save', async () => {
+  it('requires an owner for an unlabeled lap added after the save', async () => {
     await race.saveResults();
 
     await race.addMarker('lap', 'lap', 8000);

@@ -84,7 +84,7 @@ export const stopwatchSlice = createSlice({
       state.savedLocation = null;
     },
 
-    /** Names the running run and the next one. A resumed run leaves the next one's names alone. */
+    /** Names the running run and the next one. A resumed run does not change the next one's names. */
     changeRunNames(state, { payload: names }: PayloadAction<Partial<RunNames>>) {
       const runningRun = state.checkpoint && state.run;
       if (runningRun) Object.assign(runningRun, names);

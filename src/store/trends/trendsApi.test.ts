@@ -2,13 +2,13 @@ import * as fc from 'fast-check';
 
 import { stopwatchRuns } from '@/database/schema/results';
 import { setRowMarker } from '@/database/sheets/rowRepository';
+import type { ColumnOverrides } from '@/database/trends/trendQueries';
 import { formatSeconds, formatTime } from '@/domain/format/formatTime';
 import { createRoleColumn } from '@/domain/sheets/columns';
 import { SHEET_TEMPLATES } from '@/domain/sheets/templates';
 import { addTestSheet, editTestSheet } from '@dev/testing/addTestSheet';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
-import type { ColumnOverrides } from './trendQueries';
 import { trendsApi } from './trendsApi';
 
 const { endpoints } = trendsApi;

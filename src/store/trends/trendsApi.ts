@@ -1,6 +1,3 @@
-import type { Sparkline } from '@/domain/trends/sparkline';
-
-import { createQueryFn, databaseApi } from '../databaseApi';
 import {
   type BestTimes,
   type ColumnOverrides,
@@ -8,7 +5,10 @@ import {
   readSparkline,
   readTrend,
   type Trend,
-} from './trendQueries';
+} from '@/database/trends/trendQueries';
+import type { Sparkline } from '@/domain/trends/sparkline';
+
+import { createQueryFn, databaseApi } from '../databaseApi';
 import { getColumnValuesTag } from '../sheets/sheetsApi';
 
 export const trendsApi = databaseApi.injectEndpoints({

@@ -1,6 +1,7 @@
 import { normalizeInput } from './normalizeInput';
 import { acceptValue, type ParseResult, rejectValue } from './parseResult';
 import { formatTime } from '../../format/formatTime';
+import { MS_PER_HOUR } from '../../timeUnits';
 
 /** Results without a time: did not finish, did not start, disqualified. */
 export const TIME_STATUSES = ['DNF', 'DNS', 'DQ'] as const;
@@ -8,7 +9,6 @@ export const TIME_STATUSES = ['DNF', 'DNS', 'DQ'] as const;
 export type TimeStatus = (typeof TIME_STATUSES)[number];
 
 const MAX_HOURS = 1000;
-const MS_PER_HOUR = 3_600_000;
 
 /** Matches exactly the output of formatTime. */
 const CANONICAL_PATTERN = /^(?!0\d)(?:([1-9]\d*):(?=\d\d))?([0-5]?\d):([0-5]\d)\.(\d{3})$/;

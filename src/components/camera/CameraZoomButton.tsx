@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { CameraControls } from '@/hooks/useCameraControls';
 import { spacing } from '@/theme';
 
 import { OverlayPill } from './OverlayPill';
+import type { CameraControls } from './useCameraControls';
 
-export function ZoomButton({ controls }: { controls: CameraControls }): ReactNode {
+export function CameraZoomButton({ controls }: { controls: CameraControls }): ReactNode {
   const label = `${Number(controls.zoom.toFixed(1))}×`;
   return (
     <OverlayPill

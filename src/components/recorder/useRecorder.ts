@@ -2,14 +2,13 @@ import { useState } from 'react';
 
 import type { RecordingEndReason } from '@/domain/recording/types';
 import { InvalidClipError } from '@/domain/video/InvalidClipError';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useDialogs } from '@/hooks/useDialogs';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useServices } from '@/hooks/useServices';
 import { saveRecordedClip } from '@/store/recording/saveRecordedClip';
 import { type RecordedClip, startClipRecording } from '@/store/recording/startClipRecording';
 import { showErrorToast } from '@/store/toastSlice';
-
-import { useAppDispatch } from './useAppStore';
-import { useDialogs } from './useDialogs';
-import { useExclusiveAction } from './useExclusiveAction';
-import { useServices } from './useServices';
 
 export type RecorderState =
   | { status: 'idle' | 'starting' | 'saving' }

@@ -1,7 +1,7 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
-import type { Transport } from '@/components/player/Transport';
+import type { Transport } from './Transport';
 
 /** Re-renders the caller only when the value that `selectValue` returns changes. */
 export function useTransportState<State, Value>(

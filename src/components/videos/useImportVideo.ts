@@ -3,13 +3,12 @@ import { useState } from 'react';
 
 import { findUserMessage } from '@/domain/errors';
 import type { Video } from '@/domain/video/types';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useDialogs } from '@/hooks/useDialogs';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useServices } from '@/hooks/useServices';
 import { showToast } from '@/store/toastSlice';
 import { importVideo } from '@/store/videos/importVideo';
-
-import { useAppDispatch } from './useAppStore';
-import { useDialogs } from './useDialogs';
-import { useExclusiveAction } from './useExclusiveAction';
-import { useServices } from './useServices';
 
 type VideoImport = {
   /** Shows the picker, imports the chosen video and opens it in the Marker Editor. */

@@ -9,11 +9,11 @@ import { updateSettings } from '@/store/settings/settingsThunks';
 import { saveClip } from '@/store/videos/saveClip';
 import { videosApi } from '@/store/videos/videosApi';
 
-import { activatePremium } from './activatePremium';
 import { createFourChunkClip } from './createFourChunkClip';
-import { createTestServices } from './createTestServices';
-import { startTestApp, type TestApp } from './startTestApp';
-import type { InjectedFailure } from '../fakes/FakeServer';
+import type { InjectedFailure } from '../../fakes/FakeServer';
+import { activatePremium } from '../activatePremium';
+import { createTestServices } from '../createTestServices';
+import { startTestApp, type TestApp } from '../startTestApp';
 
 export const UPLOAD_ROUTE = 'PUT /backup/:id/:id';
 export const DOWNLOAD_ROUTE = 'GET /backup/:id/:id';

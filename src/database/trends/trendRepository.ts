@@ -3,9 +3,9 @@ import { type SQL, sql } from 'drizzle-orm';
 import type { Column, RowCells } from '@/domain/sheets/types';
 import type { FieldColumns, TrendRow } from '@/domain/trends/types';
 
-import type { Session } from './Database';
-import { readCellWindow } from './sheets/cellRepository';
-import { selectJson } from './sheets/jsonQueries';
+import type { Session } from '../Database';
+import { readCellWindow } from '../sheets/cellRepository';
+import { selectJson } from '../sheets/jsonQueries';
 
 const SAMPLE_ROW_COUNT = 20;
 

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { useServices } from './useServices';
+import { useServices } from '@/hooks/useServices';
 
 const POLL_INTERVAL_MS = 3000;
 

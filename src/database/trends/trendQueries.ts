@@ -1,8 +1,3 @@
-import type { Session } from '@/database/Database';
-import { listColumns } from '@/database/sheets/columnRepository';
-import { countRows } from '@/database/sheets/rowRepository';
-import { findSheet } from '@/database/sheets/sheetRepository';
-import { listBestTimeCandidates, listSampleRows, listTrendRows } from '@/database/trendRepository';
 import { MAX_ROW_COUNT } from '@/domain/sheets/limits';
 import type { CellAddress, Column } from '@/domain/sheets/types';
 import {
@@ -14,6 +9,12 @@ import { findSparkline, type Sparkline } from '@/domain/trends/sparkline';
 import { listEventBests } from '@/domain/trends/statistics';
 import { createTrendPoints, sortChronologically } from '@/domain/trends/trendPoints';
 import type { FieldColumns, TrendPoint } from '@/domain/trends/types';
+
+import { listBestTimeCandidates, listSampleRows, listTrendRows } from './trendRepository';
+import type { Session } from '../Database';
+import { listColumns } from '../sheets/columnRepository';
+import { countRows } from '../sheets/rowRepository';
+import { findSheet } from '../sheets/sheetRepository';
 
 // The highlight is read again after every edit of a time, so its work is bounded at any sheet size.
 const MAX_HIGHLIGHTED_COLUMN_COUNT = 12;

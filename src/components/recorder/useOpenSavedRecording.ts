@@ -1,10 +1,10 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { showToast } from '@/store/toastSlice';
 
-import { useAppDispatch } from './useAppStore';
-import { useIsInForeground } from './useIsInForeground';
 import type { RecorderState } from './useRecorder';
 
 const EARLY_END_MESSAGES = {

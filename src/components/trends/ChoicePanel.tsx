@@ -1,15 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { RadioRow } from '@/components/ui/RadioRow';
+import { TextField } from '@/components/ui/TextField';
 import { formatInteger } from '@/domain/format/formatQuantity';
 import { getNameKey } from '@/domain/names';
 import { spacing } from '@/theme';
-
-import { AppText } from '../ui/AppText';
-import { BottomSheet } from '../ui/BottomSheet';
-import { ListGroup } from '../ui/ListGroup';
-import { RadioRow } from '../ui/RadioRow';
-import { TextField } from '../ui/TextField';
 
 const MAX_COUNT_WITHOUT_SEARCH = 8;
 const MAX_VISIBLE_COUNT = 40;
@@ -25,7 +24,7 @@ export function getSelectionLabel({ choices }: ChoiceList): string {
 }
 
 /** A single-choice panel for a list of any length. A long list has a search field. */
-export function ChoiceSheet({
+export function ChoicePanel({
   title,
   message,
   choices,

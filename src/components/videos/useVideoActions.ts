@@ -4,10 +4,9 @@ import { useMemo } from 'react';
 import { formatCount } from '@/domain/format/formatQuantity';
 import { validateName } from '@/domain/names';
 import type { Video, VideoSummary } from '@/domain/video/types';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { type MenuItem, useDialogs } from '@/hooks/useDialogs';
 import { videosApi } from '@/store/videos/videosApi';
-
-import { useAppDispatch } from './useAppStore';
-import { type MenuItem, useDialogs } from './useDialogs';
 
 type ActionTarget = Video & Partial<Pick<VideoSummary, 'markerCount'>>;
 

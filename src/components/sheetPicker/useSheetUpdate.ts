@@ -1,10 +1,10 @@
-import { createLapOwnerMenu } from '@/components/sheetPicker/createLapOwnerMenu';
 import type { SaveStatus } from '@/database/results/updateVideoResults';
 import { describeSheets } from '@/domain/results/describeWrite';
+import { useDialogs } from '@/hooks/useDialogs';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useUpdateVideoResultsMutation } from '@/store/results/resultsApi';
 
-import { useDialogs } from './useDialogs';
-import { useExclusiveAction } from './useExclusiveAction';
+import { createLapOwnerMenu } from './createLapOwnerMenu';
 import { useResultWrite, type WriteStatus } from './useResultWrite';
 
 /** `onSettled` is not called if the user dismisses a question that precedes the write. */

@@ -1,11 +1,10 @@
 import { openResultRow } from '@/components/navigation/openResultRow';
 import { describeConflicts, describeWrite } from '@/domain/results/describeWrite';
 import type { ConflictResolution, WriteOutcome } from '@/domain/results/types';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useDialogs } from '@/hooks/useDialogs';
+import { useServices } from '@/hooks/useServices';
 import { showToast } from '@/store/toastSlice';
-
-import { useAppDispatch } from './useAppStore';
-import { useDialogs } from './useDialogs';
-import { useServices } from './useServices';
 
 export type WriteStatus = 'written' | 'cancelled' | 'failed';
 

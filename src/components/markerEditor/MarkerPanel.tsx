@@ -1,6 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTransportState } from '@/components/player/useTransportState';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { Chip } from '@/components/ui/Chip';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { TextField } from '@/components/ui/TextField';
 import { formatGap, formatTime } from '@/domain/format/formatTime';
 import { normalizeName, validateOptionalName } from '@/domain/names';
 import { getMarkerTimeMs } from '@/domain/timing/frameTable';
@@ -8,23 +14,17 @@ import { calculateElapsedMs } from '@/domain/timing/results';
 import type { Marker } from '@/domain/timing/types';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { useTransportState } from '@/hooks/useTransportState';
 import { spacing } from '@/theme';
 
 import { useEditorContext } from './EditorContext';
 import { getMarkerTitle } from './getMarkerTitle';
 import { LabelSuggestions } from './LabelSuggestions';
 import type { MarkerEdits } from './useMarkerEdits';
-import { BottomSheet } from '../ui/BottomSheet';
-import { Chip } from '../ui/Chip';
-import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
-import { TextField } from '../ui/TextField';
 
 type MarkerSheetProps = { marker: Marker; edits: MarkerEdits; onClose(): void };
 
-/** Renames, moves or deletes a marker. Every way of leaving the sheet saves a typed label. */
-export function MarkerSheet({ marker, edits, onClose }: MarkerSheetProps): ReactNode {
+/** Renames, moves or deletes a marker. Every way of leaving the panel saves a typed label. */
+export function MarkerPanel({ marker, edits, onClose }: MarkerSheetProps): ReactNode {
   const { video, markers, start, finishResults, lapResults, player } = useEditorContext();
   const { showConfirmation } = useDialogs();
   const frameIndex = useTransportState(player, (state) => state.frameIndex);
@@ -45,7 +45,7 @@ export function MarkerSheet({ marker, edits, onClose }: MarkerSheetProps): React
     },
   );
 
-  const [dismissSheet] = useExclusiveAction(async () => {
+  const [dismissPanel] = useExclusiveAction(async () => {
     const canClose =
       (await saveLabel(text)) ||
       (await showConfirmation({
@@ -70,7 +70,7 @@ export function MarkerSheet({ marker, edits, onClose }: MarkerSheetProps): React
     <BottomSheet
       title={marker.kind === 'start' ? title : `${title} · ${formatTime(elapsedMs)}`}
       testID="marker-sheet"
-      onClose={dismissSheet}
+      onClose={dismissPanel}
     >
       <View style={styles.content}>
         {marker.kind !== 'start' && (

@@ -3,13 +3,12 @@ import { router } from 'expo-router';
 import { formatCount } from '@/domain/format/formatQuantity';
 import { validateName } from '@/domain/names';
 import type { SheetSummary } from '@/domain/sheets/types';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useDialogs } from '@/hooks/useDialogs';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useEditSheetMutation } from '@/store/sheets/sheetEditsApi';
 import { useDeleteSheetMutation, useDuplicateSheetMutation } from '@/store/sheets/sheetsApi';
 import { showToast } from '@/store/toastSlice';
-
-import { useAppDispatch } from './useAppStore';
-import { useDialogs } from './useDialogs';
-import { useExclusiveAction } from './useExclusiveAction';
 
 type TargetSheet = Pick<SheetSummary, 'id' | 'name' | 'isManualLog' | 'rowCount'>;
 

@@ -2,12 +2,12 @@ import { usePreventRemove } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { describeSheets } from '@/domain/results/describeWrite';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useDialogs } from '@/hooks/useDialogs';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useGetSaveStatusQuery } from '@/store/results/resultsApi';
 import { recordStaleVideo } from '@/store/results/staleVideoRecord';
 
-import { useAppDispatch } from './useAppStore';
-import { useDialogs } from './useDialogs';
-import { useExclusiveAction } from './useExclusiveAction';
 import { useSheetUpdate } from './useSheetUpdate';
 
 /** Asks before the calling screen is left while a sheet holds outdated rows of the video. */

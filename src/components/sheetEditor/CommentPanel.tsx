@@ -1,6 +1,9 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/TextField';
 import { MAX_CELL_TEXT_LENGTH } from '@/domain/sheets/limits';
 import { useConfirmedClose } from '@/hooks/useConfirmedClose';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
@@ -9,13 +12,10 @@ import { spacing } from '@/theme';
 import { useSaveOnLeave } from './useSaveOnLeave';
 import type { SelectedCell } from './useSelectedCell';
 import type { SheetEdits } from './useSheetEdits';
-import { BottomSheet } from '../ui/BottomSheet';
-import { Button } from '../ui/Button';
-import { TextField } from '../ui/TextField';
 
 type CommentSheetProps = { cell: SelectedCell; edits: SheetEdits; onClose(): void };
 
-export function CommentSheet({ cell, edits, onClose }: CommentSheetProps): ReactNode {
+export function CommentPanel({ cell, edits, onClose }: CommentSheetProps): ReactNode {
   const [typedText, setTypedText] = useState<string | null>(null);
   const isClosedRef = useRef(false);
   const storedText = cell.comment ?? '';
@@ -26,16 +26,16 @@ export function CommentSheet({ cell, edits, onClose }: CommentSheetProps): React
     return (await edits.applyEdit({ kind: 'setCellComment', ...cell.address, comment })) !== null;
   }
 
-  function closeSheet(): void {
+  function closePanel(): void {
     isClosedRef.current = true;
     onClose();
   }
 
   const [saveComment] = useExclusiveAction(async (comment: string) => {
-    if (comment.trim() === storedText || (await writeComment(comment))) closeSheet();
+    if (comment.trim() === storedText || (await writeComment(comment))) closePanel();
   });
 
-  const requestClose = useConfirmedClose(hasChanges, closeSheet);
+  const requestClose = useConfirmedClose(hasChanges, closePanel);
   useSaveOnLeave(() => hasChanges && !isClosedRef.current && writeComment(text));
 
   return (

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { ListGroup } from '@/components/ui/ListGroup';
 import type { CompareClip } from '@/domain/compare/compareClip';
 import { compareSplits, type SplitComparison } from '@/domain/compare/compareSplits';
 import { type Pair, SIDE_NAMES } from '@/domain/compare/pair';
 import { formatGap, formatTime } from '@/domain/format/formatTime';
 import { colors, type ColorToken, sizes, spacing } from '@/theme';
-
-import { AppText } from '../ui/AppText';
-import { BottomSheet } from '../ui/BottomSheet';
-import { ListGroup } from '../ui/ListGroup';
 
 const NO_VALUE = '–';
 /** Larger times would touch in the narrowest window. */
@@ -70,7 +69,7 @@ function SplitRow({ lapNumber, timesMs, differenceMs }: SplitComparison): ReactN
   );
 }
 
-export function SplitsSheet({
+export function SplitsPanel({
   clips,
   onClose,
 }: {

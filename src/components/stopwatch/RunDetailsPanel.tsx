@@ -1,6 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { Button } from '@/components/ui/Button';
+import { DateField } from '@/components/ui/DateField';
+import { TextField } from '@/components/ui/TextField';
 import { formatTime } from '@/domain/format/formatTime';
 import { validateOptionalName } from '@/domain/names';
 import { parseDate } from '@/domain/sheets/values/parseDate';
@@ -10,13 +14,8 @@ import { useConfirmedClose } from '@/hooks/useConfirmedClose';
 import { editStoppedRun } from '@/store/stopwatch/stopwatchSlice';
 import { spacing } from '@/theme';
 
-import { BottomSheet } from '../ui/BottomSheet';
-import { Button } from '../ui/Button';
-import { DateField } from '../ui/DateField';
-import { TextField } from '../ui/TextField';
-
 /** Edits the label, event and date of the stopped run, and with them its row. */
-export function RunDetailsSheet({ run, onClose }: { run: Run; onClose(): void }): ReactNode {
+export function RunDetailsPanel({ run, onClose }: { run: Run; onClose(): void }): ReactNode {
   const dispatch = useAppDispatch();
   const [label, setLabel] = useState(run.label);
   const [event, setEvent] = useState(run.event);

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { SelectedIcon } from '@/components/ui/SelectedIcon';
 import type { MenuOptions } from '@/hooks/useDialogs';
 import { spacing } from '@/theme';
 
-import { AppText } from '../ui/AppText';
-import { BottomSheet } from '../ui/BottomSheet';
-import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
-import { SelectedIcon } from '../ui/SelectedIcon';
-
-export function MenuSheet({
+export function MenuPanel({
   title,
   message,
   items,
