@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { readClipReference } from '@dev/testing/numberedClips';
+import { readClipReference } from '@dev/testing/videos/numberedClips';
 
 import { selectSampleSprints, startComparison } from './support/compare';
 import { loadSampleData } from './support/devMenu';

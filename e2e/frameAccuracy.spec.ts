@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { NUMBERED_CLIP_NAMES, readClipReference } from '@dev/testing/numberedClips';
+import { NUMBERED_CLIP_NAMES, readClipReference } from '@dev/testing/videos/numberedClips';
 
 import { importClip } from './support/importClip';
 import { dragBy, getScrubPosition, readFrameIndex } from './support/markerEditor';

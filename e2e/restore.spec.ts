@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { createFourChunkClip } from '@dev/testing/backup/createFourChunkClip';
 import { hashBytes } from '@dev/testing/backup/hashBytes';
-import { getClipPath } from '@dev/testing/getClipPath';
+import { getClipPath } from '@dev/testing/videos/getClipPath';
 
 import {
   enableBackup,

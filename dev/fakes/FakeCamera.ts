@@ -1,5 +1,5 @@
 import { SampleClipCamera, type SampleClipCameraDependencies } from './SampleClipCamera';
-import { getClipPath } from '../testing/getClipPath';
+import { getClipPath } from '../testing/videos/getClipPath';
 
 /** The camera of jest tests. */
 export class FakeCamera extends SampleClipCamera {

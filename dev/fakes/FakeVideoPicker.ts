@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { PickedVideo, VideoPicker } from '@/services/VideoPicker';
 
 import type { Faults } from '../Faults';
-import { getClipPath } from '../testing/getClipPath';
+import { getClipPath } from '../testing/videos/getClipPath';
 
 /** Reports a cancellation until a test calls selectClip. */
 export class FakeVideoPicker implements VideoPicker {

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getClipPath } from '@dev/testing/getClipPath';
+import { getClipPath } from '@dev/testing/videos/getClipPath';
 
 /** Presses Import on the Videos tab and picks a test clip, such as "invalid/empty.mp4". */
 export async function pickClip(page: Page, clipName: string) {

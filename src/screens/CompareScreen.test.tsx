@@ -1,10 +1,10 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { startPremiumApp } from '@dev/testing/activatePremium';
-import { addTestVideo } from '@dev/testing/addTestVideo';
 import { renderApp } from '@dev/testing/renderApp';
-import { addMarkedSprints, renderComparison } from '@dev/testing/renderComparison';
 import { getButton } from '@dev/testing/screenHelpers';
+import { addTestVideo } from '@dev/testing/videos/addTestVideo';
+import { addMarkedSprints, renderComparison } from '@dev/testing/videos/renderComparison';
 
 const readElapsedTimes = () =>
   screen.getAllByTestId('elapsed-time').map((text) => text.props.children);

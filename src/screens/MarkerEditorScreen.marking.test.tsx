@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { renderMarkerEditor } from '@dev/testing/renderMarkerEditor';
 import { advanceTime, findButton } from '@dev/testing/screenHelpers';
-import type { MarkerFields } from '@dev/testing/testMarkers';
+import { renderMarkerEditor } from '@dev/testing/videos/renderMarkerEditor';
+import type { MarkerFields } from '@dev/testing/videos/testMarkers';
 
 const START: MarkerFields = ['start', 1000];
 const FINISH: MarkerFields = ['finish', 3000];

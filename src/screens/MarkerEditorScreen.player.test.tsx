@@ -5,9 +5,9 @@ import { createGestureController } from 'react-native-gesture-handler/jest-utils
 import * as resultRows from '@/components/markerEditor/resultRows';
 import { getVideo } from '@/database/videoRepository';
 import { renderApp } from '@dev/testing/renderApp';
-import { renderMarkerEditor } from '@dev/testing/renderMarkerEditor';
 import { advanceTime, getButton } from '@dev/testing/screenHelpers';
-import { generateMarkerFields, type MarkerFields } from '@dev/testing/testMarkers';
+import { renderMarkerEditor } from '@dev/testing/videos/renderMarkerEditor';
+import { generateMarkerFields, type MarkerFields } from '@dev/testing/videos/testMarkers';
 
 const RACE: MarkerFields[] = [
   ['start', 1000],

@@ -5,12 +5,12 @@ import { MS_PER_DAY } from '@/domain/timeUnits';
 import { videosApi } from '@/store/videos/videosApi';
 import { addSampleSoloSession } from '@dev/sampleData/addSampleSoloSession';
 import { duplicateVideo } from '@dev/sampleData/duplicateVideo';
-import { addTestVideo } from '@dev/testing/addTestVideo';
 import { TEST_START_TIME_MS } from '@dev/testing/createTestServices';
 import { renderApp } from '@dev/testing/renderApp';
 import { findButton } from '@dev/testing/screenHelpers';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
-import { addRaceMarkers, listStoredPaths } from '@dev/testing/videoLibrary';
+import { addTestVideo } from '@dev/testing/videos/addTestVideo';
+import { addRaceMarkers, listStoredPaths } from '@dev/testing/videos/videoLibrary';
 
 const CLIP_NAME = 'race/sprint-100m-50fps.mp4';
 

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { getClipPath } from '../getClipPath';
+import { getClipPath } from '../videos/getClipPath';
 
 const SIZE_BYTES = 3_500_000;
 

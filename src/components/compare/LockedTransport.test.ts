@@ -1,6 +1,6 @@
 import { createTimeline } from '@/domain/compare/timeline';
 import { FakeVideoPlayback } from '@dev/fakes/FakeVideoPlayback';
-import { createTestClip } from '@dev/testing/createTestClip';
+import { createTestClip } from '@dev/testing/videos/createTestClip';
 
 import { LockedTransport } from './LockedTransport';
 import { FramePlayer } from '../player/FramePlayer';

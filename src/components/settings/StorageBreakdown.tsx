@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatBytes, formatCount } from '@/domain/format/formatQuantity';
 import type { StorageUsage } from '@/store/storage/storageApi';
-import { radii, spacing } from '@/theme';
-import { seriesColors } from '@/theme/seriesColors';
+import { radii, seriesColors, spacing } from '@/theme';
 
 import { AppText } from '../ui/AppText';
 import { ListGroup } from '../ui/ListGroup';

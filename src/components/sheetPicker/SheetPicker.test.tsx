@@ -7,9 +7,9 @@ import { markersApi } from '@/store/markers/markersApi';
 import { consumeStaleVideoRecord } from '@/store/results/staleVideoRecord';
 import { videosApi } from '@/store/videos/videosApi';
 import { addTestSheet, editTestSheet } from '@dev/testing/addTestSheet';
-import { addTestVideo } from '@dev/testing/addTestVideo';
 import { readSheetRecords } from '@dev/testing/readSheetRecords';
 import { renderApp } from '@dev/testing/renderApp';
+import { addTestVideo } from '@dev/testing/videos/addTestVideo';
 
 type MarkerFields = Pick<Marker, 'kind' | 'timeMs'> & { label?: string };
 

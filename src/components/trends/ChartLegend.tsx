@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { TimeSource } from '@/domain/trends/types';
-import { colors, radii, spacing } from '@/theme';
-import { seriesColors } from '@/theme/seriesColors';
+import { colors, radii, seriesColors, spacing } from '@/theme';
 
 import { ChartMarkers, getMarkerShape } from './ChartMarkers';
 import { getAthleteLabel, SOURCE_LABELS } from './trendLabels';

@@ -3,8 +3,7 @@ import { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { getLinePoints, type PlottedPoint } from '@/domain/trends/chartModel';
 import type { TimeSource } from '@/domain/trends/types';
-import { colors } from '@/theme';
-import { seriesColors } from '@/theme/seriesColors';
+import { colors, seriesColors } from '@/theme';
 
 import { ChartMarkers, getMarkerShape } from './ChartMarkers';
 

@@ -8,8 +8,7 @@ import type { TrendSummary } from '@/domain/trends/statistics';
 import type { TrendView } from '@/domain/trends/trendView';
 import type { TrendPoint } from '@/domain/trends/types';
 import { useTodayStartMs } from '@/hooks/useTodayStartMs';
-import { spacing } from '@/theme';
-import { seriesColors } from '@/theme/seriesColors';
+import { seriesColors, spacing } from '@/theme';
 
 import { ChartLegend } from './ChartLegend';
 import { TrendChart } from './TrendChart';

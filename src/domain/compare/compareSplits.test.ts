@@ -1,4 +1,4 @@
-import { createTestClip } from '@dev/testing/createTestClip';
+import { createTestClip } from '@dev/testing/videos/createTestClip';
 
 import { compareSplits } from './compareSplits';
 

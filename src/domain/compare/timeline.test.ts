@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createTestClip } from '@dev/testing/createTestClip';
+import { createTestClip } from '@dev/testing/videos/createTestClip';
 
 import { createTimeline, getTrackFrameIndex } from './timeline';
 

@@ -1,4 +1,4 @@
-import { createTestMarkers } from '@dev/testing/testMarkers';
+import { createTestMarkers } from '@dev/testing/videos/testMarkers';
 
 import { listLabelSuggestions } from './labelSuggestions';
 

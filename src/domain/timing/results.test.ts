@@ -1,4 +1,4 @@
-import { createTestMarkers, type MarkerFields } from '@dev/testing/testMarkers';
+import { createTestMarkers, type MarkerFields } from '@dev/testing/videos/testMarkers';
 
 import { calculateFinishResults, calculateLapResults } from './results';
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { frameArbitrary } from '@dev/testing/frameArbitrary';
+import { frameArbitrary } from '@dev/testing/videos/frameArbitrary';
 
 import { getSeekTargetMs } from './seekTarget';
 

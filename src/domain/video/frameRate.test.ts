@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createTimestampsMs } from '@dev/testing/createSyntheticClip';
+import { createTimestampsMs } from '@dev/testing/videos/createSyntheticClip';
 
 import { calculateSlowMotionFactor, getFilmedFps, getNominalFps, measureFps } from './frameRate';
 

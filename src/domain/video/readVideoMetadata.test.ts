@@ -6,9 +6,9 @@ import {
   createRangeReader,
   createSyntheticClip,
   createTimestampsMs,
-} from '@dev/testing/createSyntheticClip';
-import { getClipPath } from '@dev/testing/getClipPath';
-import { NUMBERED_CLIP_NAMES, readClipReference } from '@dev/testing/numberedClips';
+} from '@dev/testing/videos/createSyntheticClip';
+import { getClipPath } from '@dev/testing/videos/getClipPath';
+import { NUMBERED_CLIP_NAMES, readClipReference } from '@dev/testing/videos/numberedClips';
 
 import { InvalidClipError } from './InvalidClipError';
 import { readVideoMetadata } from './readVideoMetadata';

@@ -1,5 +1,4 @@
 import type { Video } from '@/domain/video/types';
-import { addTestVideo } from '@dev/testing/addTestVideo';
 import {
   addFourChunkVideo,
   advanceQueue,
@@ -10,6 +9,7 @@ import {
   UPLOAD_ROUTE,
 } from '@dev/testing/backup/backupHelpers';
 import { relaunchApp, type TestApp } from '@dev/testing/startTestApp';
+import { addTestVideo } from '@dev/testing/videos/addTestVideo';
 
 import { storeEntitlement } from '../entitlement/entitlementThunks';
 import { updateSettings } from '../settings/settingsThunks';

@@ -1,7 +1,6 @@
 import { CHUNK_TIMEOUT_MS } from '@/api/AccountClient';
 import { getBackupSummary } from '@/database/backup/uploadRepository';
 import { createErrorResponse } from '@dev/fakes/FakeBackend';
-import { addTestVideo } from '@dev/testing/addTestVideo';
 import {
   addFourChunkVideo,
   advanceQueue,
@@ -14,6 +13,7 @@ import {
   UPLOAD_ROUTE,
 } from '@dev/testing/backup/backupHelpers';
 import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
+import { addTestVideo } from '@dev/testing/videos/addTestVideo';
 
 import { backupApi } from './backupApi';
 

@@ -1,5 +1,4 @@
 import { startPremiumApp } from '@dev/testing/activatePremium';
-import { addTestVideo } from '@dev/testing/addTestVideo';
 import {
   addFourChunkVideo,
   advanceQueue,
@@ -14,6 +13,7 @@ import {
 } from '@dev/testing/backup/backupHelpers';
 import { hashBytes } from '@dev/testing/backup/hashBytes';
 import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
+import { addTestVideo } from '@dev/testing/videos/addTestVideo';
 
 import { selectTransfer } from './backupSlice';
 import { runBackgroundBackup } from './runBackgroundBackup';

@@ -1,6 +1,6 @@
 import { addTestSheet, editTestSheet } from '@dev/testing/addTestSheet';
 import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
-import { listStoredPaths } from '@dev/testing/videoLibrary';
+import { listStoredPaths } from '@dev/testing/videos/videoLibrary';
 
 import { type CsvExportRequest, exportSheetCsv } from './exportSheetCsv';
 

@@ -18,7 +18,7 @@ import {
 } from '@dev/testing/backup/backupHelpers';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
-import { listStoredPaths } from '@dev/testing/videoLibrary';
+import { listStoredPaths } from '@dev/testing/videos/videoLibrary';
 
 import { deleteAllData } from './deleteAllData';
 import { selectDeletionStatus } from '../backup/backupSlice';

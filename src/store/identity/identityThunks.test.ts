@@ -1,4 +1,3 @@
-import { addTestVideo } from '@dev/testing/addTestVideo';
 import {
   advanceQueue,
   getCredentials,
@@ -7,6 +6,7 @@ import {
 } from '@dev/testing/backup/backupHelpers';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { relaunchApp, startTestApp } from '@dev/testing/startTestApp';
+import { addTestVideo } from '@dev/testing/videos/addTestVideo';
 
 import { deriveCredentials } from './credentials';
 import { IDENTITY_STORAGE_KEY, INSTALL_ID_STORAGE_KEY } from './identityThunks';

@@ -1,8 +1,12 @@
 import { listMarkers } from '@/database/markerRepository';
 import { getVideo } from '@/database/videoRepository';
-import { addTestVideo } from '@dev/testing/addTestVideo';
 import { startTestApp } from '@dev/testing/startTestApp';
-import { addTestMarkers, generateMarkerFields, type MarkerFields } from '@dev/testing/testMarkers';
+import { addTestVideo } from '@dev/testing/videos/addTestVideo';
+import {
+  addTestMarkers,
+  generateMarkerFields,
+  type MarkerFields,
+} from '@dev/testing/videos/testMarkers';
 
 import { markersApi } from './markersApi';
 

@@ -14,7 +14,7 @@ import {
   updateVideo,
 } from '@dev/testing/backup/backupHelpers';
 import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
-import { listStoredPaths } from '@dev/testing/videoLibrary';
+import { listStoredPaths } from '@dev/testing/videos/videoLibrary';
 
 import { IDENTITY_STORAGE_KEY } from '../identity/identityThunks';
 import { markersApi } from '../markers/markersApi';

@@ -3,7 +3,6 @@ import { listMarkers } from '@/database/markerRepository';
 import { listVideoSummaries } from '@/database/videoRepository';
 import { DOWNLOAD_DIRECTORY } from '@/domain/video/clipPaths';
 import type { Video } from '@/domain/video/types';
-import { addTestVideo } from '@dev/testing/addTestVideo';
 import {
   addFourChunkVideo,
   advanceQueue,
@@ -20,6 +19,7 @@ import {
 } from '@dev/testing/backup/backupHelpers';
 import { hashBytes } from '@dev/testing/backup/hashBytes';
 import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
+import { addTestVideo } from '@dev/testing/videos/addTestVideo';
 
 import { planRestore } from './planRestore';
 import { restoreApi } from './restoreApi';

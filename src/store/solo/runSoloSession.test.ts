@@ -2,8 +2,8 @@ import { findSoloSession } from '@/database/soloSessionRepository';
 import { listVideoSummaries } from '@/database/videoRepository';
 import type { SoloPlan } from '@/domain/solo/types';
 import { createTestServices, relaunchServices } from '@dev/testing/createTestServices';
-import { getClipPath } from '@dev/testing/getClipPath';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
+import { getClipPath } from '@dev/testing/videos/getClipPath';
 
 import { runSoloSession } from './runSoloSession';
 import { soloApi } from './soloApi';

@@ -1,7 +1,7 @@
 import type { PickedVideo } from '@/services/VideoPicker';
 import { TEST_START_TIME_MS } from '@dev/testing/createTestServices';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
-import { listStoredPaths, listStoredVideos } from '@dev/testing/videoLibrary';
+import { listStoredPaths, listStoredVideos } from '@dev/testing/videos/videoLibrary';
 
 import { importVideo } from './importVideo';
 import { videosApi } from './videosApi';

@@ -1,8 +1,8 @@
-import { addTestVideo } from '@dev/testing/addTestVideo';
 import { TEST_START_TIME_MS } from '@dev/testing/createTestServices';
-import { getClipPath } from '@dev/testing/getClipPath';
 import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
-import { listStoredPaths, listStoredVideos } from '@dev/testing/videoLibrary';
+import { addTestVideo } from '@dev/testing/videos/addTestVideo';
+import { getClipPath } from '@dev/testing/videos/getClipPath';
+import { listStoredPaths, listStoredVideos } from '@dev/testing/videos/videoLibrary';
 
 import { videosApi } from './videosApi';
 

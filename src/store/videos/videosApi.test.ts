@@ -1,9 +1,13 @@
 import { listMarkers } from '@/database/markerRepository';
 import { remoteDeletions } from '@/database/schema/backup';
 import type { VideoChanges } from '@/domain/video/types';
-import { addTestVideo } from '@dev/testing/addTestVideo';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
-import { addRaceMarkers, listStoredPaths, listStoredVideos } from '@dev/testing/videoLibrary';
+import { addTestVideo } from '@dev/testing/videos/addTestVideo';
+import {
+  addRaceMarkers,
+  listStoredPaths,
+  listStoredVideos,
+} from '@dev/testing/videos/videoLibrary';
 
 import { saveThumbnail } from './saveThumbnail';
 import { videosApi } from './videosApi';

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { insertMarkers } from '@/database/markerRepository';
 import type { Marker, MarkerKind } from '@/domain/timing/types';
 
-import { type TestApp } from './startTestApp';
+import { type TestApp } from '../startTestApp';
 
 export type MarkerFields = [kind: MarkerKind, timeMs: number, label?: string];
 

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { markersApi } from '@/store/markers/markersApi';
 
-import { activatePremium } from './activatePremium';
 import { addTestVideo } from './addTestVideo';
-import { renderApp } from './renderApp';
-import { startTestApp, type TestApp } from './startTestApp';
+import { activatePremium } from '../activatePremium';
+import { renderApp } from '../renderApp';
+import { startTestApp, type TestApp } from '../startTestApp';
 
 const SPRINTS = [
   { title: 'Sprint 1', clipName: 'race/solo-30m-60fps.mp4', timesMs: { start: 500, finish: 4950 } },

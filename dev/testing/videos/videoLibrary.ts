@@ -1,7 +1,7 @@
 import { listVideoSummaries } from '@/database/videoRepository';
 
-import type { TestApp } from './startTestApp';
 import { addTestMarkers } from './testMarkers';
+import type { TestApp } from '../startTestApp';
 
 /** Reads the videos after pending adoptions and thumbnails have settled. */
 export async function listStoredVideos({ database }: TestApp) {

@@ -8,7 +8,7 @@ import { saveClip } from '@/store/videos/saveClip';
 import { saveThumbnail } from '@/store/videos/saveThumbnail';
 
 import { getClipPath } from './getClipPath';
-import type { TestApp } from './startTestApp';
+import type { TestApp } from '../startTestApp';
 
 /** Stores a test clip with its frame table and thumbnail. `overrides` replace fields of the row. */
 export async function addTestVideo(

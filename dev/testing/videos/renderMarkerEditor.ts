@@ -4,9 +4,9 @@ import { listMarkers } from '@/database/markerRepository';
 import type { Video } from '@/domain/video/types';
 
 import { addTestVideo } from './addTestVideo';
-import { renderApp } from './renderApp';
-import { startTestApp } from './startTestApp';
 import { addTestMarkers, type MarkerFields } from './testMarkers';
+import { renderApp } from '../renderApp';
+import { startTestApp } from '../startTestApp';
 
 type EditorOptions = {
   clipName?: string;
