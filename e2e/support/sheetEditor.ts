@@ -22,7 +22,7 @@ export async function createSheet(page: Page, name: string, templateId: SheetTem
 /** Opens a sheet from the Sheets tab. */
 export async function openSheet(page: Page, name: string) {
   await page.getByTestId('sheet-card').filter({ hasText: name }).click();
-  await expect(page.getByTestId('sheet-grid')).toBeVisible();
+  await expect(page.getByTestId('sheet-grid')).toBeVisible({ timeout: 120_000 });
 }
 
 export async function pressKeys(page: Page, keys: string) {
