@@ -3,6 +3,7 @@ import { expect, type Page, type Route } from '@playwright/test';
 import type { Credentials } from '@/domain/backup/identity';
 
 import { emulateDevice } from './captureScreen';
+import { openTab, pressBack } from './navigation';
 import { completePurchase } from './purchasePremium';
 
 const CLIP_URL_PATTERN = /\/backup\/[\da-f-]{36}\/[\da-f-]{36}$/;

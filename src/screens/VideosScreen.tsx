@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useStaleSheetReminder } from '@/components/sheetPicker/useStaleSheetReminder';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
 import { LoadingState } from '@/components/ui/LoadingState';
@@ -16,7 +17,6 @@ import { useVideoList } from '@/components/videos/useVideoList';
 import { VideoSearchResults } from '@/components/videos/VideoSearchResults';
 import { VideoShortcuts } from '@/components/videos/VideoShortcuts';
 import { useBackButton } from '@/hooks/useBackButton';
-import { useStaleSheetReminder } from '@/hooks/useStaleSheetReminder';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { sizes, spacing } from '@/theme';
 

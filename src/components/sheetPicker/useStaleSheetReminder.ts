@@ -2,10 +2,9 @@ import { router, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { describeSheets } from '@/domain/results/describeWrite';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useDialogs } from '@/hooks/useDialogs';
 import { consumeStaleVideoRecord } from '@/store/results/staleVideoRecord';
-
-import { useAppDispatch } from './useAppStore';
-import { useDialogs } from './useDialogs';
 
 /** On the first screen of a launch, reports rows that were stale when the app was last closed. */
 export function useStaleSheetReminder(): void {
