@@ -62,6 +62,8 @@ export const sheetsApi = databaseApi.injectEndpoints({
       providesTags: (_window, _error, { sheetId }) => [{ type: 'Sheet', id: sheetId }],
       // Scrolling through a sheet must not accumulate its cells in the store.
       keepUnusedDataFor: 3,
+      // The grid compares its mounted cells by value, which are a fraction of the window.
+      structuralSharing: false,
     }),
 
     searchCells: build.query<SearchResult, { sheetId: string; query: string }>({
