@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { getCellText } from './support/sheetEditor';
-import { openStopwatch, pressStopwatchButtons } from './support/stopwatch';
+import { openStopwatch, PRESS_INTERVAL_MS, pressStopwatchButtons } from './support/stopwatch';
 import { expect, test } from './support/test';
 
 const TIME_PATTERN = /^\d:\d\d\.\d{3}$/;
@@ -77,6 +77,7 @@ test.describe('with a touch screen', () => {
     await openStopwatch(page);
 
     for (const name of ['Start', 'Lap', 'Lap', 'Stop']) {
+      await page.waitForTimeout(PRESS_INTERVAL_MS);
       await page.getByRole('button', { name, exact: true }).tap();
     }
 

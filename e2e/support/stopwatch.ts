@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 /** Longer than the interval within which a second press counts as a double tap. */
-const PRESS_INTERVAL_MS = 350;
+export const PRESS_INTERVAL_MS = 350;
 
 export async function pressStopwatchButtons(page: Page, ...names: string[]) {
   for (const name of names) {

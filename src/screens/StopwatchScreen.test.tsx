@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { editTestSheet } from '@dev/testing/addTestSheet';
 import { readSheetRecords } from '@dev/testing/readSheetRecords';
 import { renderApp } from '@dev/testing/renderApp';
 
@@ -71,6 +72,14 @@ it('starts no new run after a double tap on Stop', async () => {
   expect(screen.getByRole('timer')).toHaveTextContent('0:01.234');
 });
 
+it('adds one lap for a double tap on Lap', async () => {
+  await pressAfter(0, 'Start');
+  await pressAfter(1000, 'Lap');
+  await pressAfter(150, 'Lap');
+
+  expect(screen.getAllByTestId(/^lap-\d+$/)).toHaveLength(1);
+});
+
 it('clears the dial on Reset', async () => {
   await recordRun();
   await pressAfter(0, 'Reset');
@@ -128,6 +137,20 @@ it('saves a run to a new sheet after its write failed', async () => {
   await app.user.press(screen.getByText(/^create$/i));
 
   expect(await screen.findByText('Saved to Spare')).toBeOnTheScreen();
+});
+
+it('asks before a resumed run overwrites a time that was edited by hand', async () => {
+  await recordRun();
+  await screen.findByText('Saved to Manual log');
+  const { sheetId } = app.store.getState().stopwatch.savedLocation!;
+  const edit = { kind: 'setCellValue', row: 1, col: 3, value: 'DQ', type: 'time' } as const;
+  await act(() => editTestSheet(app, sheetId, edit));
+  await pressAfter(1000, 'Resume');
+  await pressAfter(1000, 'Stop');
+
+  await app.user.press(await screen.findByRole('button', { name: 'Overwrite' }));
+
+  expect(await readSheetRecords(app, 'Manual log')).toMatchObject([{ Time: '0:02.234' }]);
 });
 
 it('keeps the screen awake only while the tab is shown', async () => {

@@ -19,13 +19,15 @@ import { radii, spacing } from '@/theme';
 import { TouchDownButton } from './TouchDownButton';
 import { Button } from '../ui/Button';
 
-/** Start, Stop and Resume change their button, whose new action a double tap must not run. */
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
 type Command = 'Start' | 'Stop' | 'Lap' | 'Resume';
-const REPLACING_COMMANDS: Partial<Record<Command, Command>> = {
+
+/** The command that a button has after each command, which a double tap must not run. */
+const NEXT_COMMANDS: Partial<Record<Command, Command>> = {
   Start: 'Stop',
   Stop: 'Start',
+  Lap: 'Lap',
   Resume: 'Lap',
 };
 
@@ -48,7 +50,7 @@ export function StopwatchControls({ height }: { height: number }): ReactNode {
     const previousPress = previousPressRef.current;
     const isDoubleTap =
       previousPress !== null &&
-      REPLACING_COMMANDS[previousPress.command] === command &&
+      NEXT_COMMANDS[previousPress.command] === command &&
       now.monotonicMs - previousPress.monotonicMs < DOUBLE_TAP_INTERVAL_MS;
     if (isDoubleTap) return;
 
