@@ -50,7 +50,7 @@ test('a double tap on Back leaves one screen', async ({ page }) => {
   await createSheet(page, 'Season', 'blank');
   await page.getByTestId('open-trends').click();
   const grid = page.getByTestId('sheet-grid');
-  await expect(grid).toBeHidden();
+  await expect(page.getByText('No time column')).toBeVisible();
 
   await doubleTap(page.getByTestId('back').last(), () => grid.waitFor());
 

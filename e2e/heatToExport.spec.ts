@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { importClip } from './support/importClip';
 import { addMarker, seekToFrame } from './support/markerEditor';
 import { completePurchase } from './support/purchasePremium';
-import { getCell, openComment } from './support/sheetEditor';
+import { getCellText, openComment } from './support/sheetEditor';
 import { pressStopwatchButtons } from './support/stopwatch';
 import { expect, test } from './support/test';
 
@@ -54,7 +54,7 @@ test('exports a corrected heat and a manual time from one sheet', async ({ page 
 
   await test.step('comment on the winning time', async () => {
     await page.getByTestId('open-saved-row').click();
-    await expect(getCell(page, 0, 2)).toHaveText('0:12.340');
+    await expect(getCellText(page, 0, 2)).toHaveText('0:12.340');
     await openComment(page, 0, 2);
     await page.getByTestId('comment-input').fill('+1.2 wind');
     await page.getByTestId('save-comment').click();

@@ -61,3 +61,15 @@ test('keeps typed input through a rotation', async ({ page }) => {
   await expect(page.getByTestId('show-results')).toBeAttached();
   await expect(page.getByLabel('Event name')).toHaveValue('100 m');
 });
+
+test('reports stale rows after a restart that follows a correction', async ({ page }) => {
+  await markRace(page);
+  await saveResults(page);
+  await addMarker(page, 'start', 51);
+  await expect(page.getByTestId('save-to-sheet')).toHaveAccessibleName('Update sheet');
+
+  await page.goto('/');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Open video' }).click();
+
+  await expect(page.getByTestId('save-to-sheet')).toHaveAccessibleName('Update sheet');
+});
