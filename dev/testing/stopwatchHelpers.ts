@@ -1,7 +1,7 @@
 import { readClocks } from '@/store/stopwatch/readClocks';
 import { addLap, resumeRun, startRun, stopRun } from '@/store/stopwatch/stopwatchSlice';
 
-import { readSheetRecords } from './readSheetRecords';
+import { readSheetRecords } from './sheets/readSheetRecords';
 import type { TestApp } from './startTestApp';
 
 export function getStopwatch({ store }: TestApp) {

@@ -2,10 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import { MS_PER_DAY } from '@/domain/timeUnits';
 import { activatePremium, startPremiumApp } from '@dev/testing/activatePremium';
-import { addTestSheet } from '@dev/testing/addTestSheet';
 import { createTestServices, relaunchServices } from '@dev/testing/createTestServices';
 import { renderApp } from '@dev/testing/renderApp';
 import { findButton } from '@dev/testing/screenHelpers';
+import { addTestSheet } from '@dev/testing/sheets/addTestSheet';
 import { startTestApp } from '@dev/testing/startTestApp';
 
 it('subscribes for a year by default', async () => {

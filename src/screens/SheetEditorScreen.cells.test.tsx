@@ -7,7 +7,7 @@ import {
   getCell,
   getCellText,
   renderSheetEditor,
-} from '@dev/testing/renderSheetEditor';
+} from '@dev/testing/sheets/renderSheetEditor';
 import { addTestVideo } from '@dev/testing/videos/addTestVideo';
 
 async function editFirstTime(keys: string) {

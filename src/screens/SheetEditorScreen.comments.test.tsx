@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { flushUpdates, getCell, renderSheetEditor } from '@dev/testing/renderSheetEditor';
+import { flushUpdates, getCell, renderSheetEditor } from '@dev/testing/sheets/renderSheetEditor';
 
 async function typeComment(text: string) {
   const editor = await renderSheetEditor();

@@ -2,16 +2,16 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { GridRow } from '@/components/sheetGrid/GridRow';
-import { addTestSheet, type TestSheet } from '@dev/testing/addTestSheet';
 import { renderApp } from '@dev/testing/renderApp';
+import { advanceTime } from '@dev/testing/screenHelpers';
+import { addTestSheet, type TestSheet } from '@dev/testing/sheets/addTestSheet';
 import {
   flushUpdates,
   getCell,
   getCellText,
   renderSheetEditor,
   SEASON_ROWS,
-} from '@dev/testing/renderSheetEditor';
-import { advanceTime } from '@dev/testing/screenHelpers';
+} from '@dev/testing/sheets/renderSheetEditor';
 import { startTestApp } from '@dev/testing/startTestApp';
 
 const RUNNER_ROWS = Array.from({ length: 500 }, (_, index) => [`Runner ${index}`]);

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { findSheetLayout, listSheets } from '@/database/sheets/sheetRepository';
-import { addTestSheet, readTestSheet, type TestSheet } from '@dev/testing/addTestSheet';
 import { renderApp } from '@dev/testing/renderApp';
 import { pressControl } from '@dev/testing/screenHelpers';
+import { addTestSheet, readTestSheet, type TestSheet } from '@dev/testing/sheets/addTestSheet';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
 const SEASON = { name: '100 m season', rows: [['Maya'], ['Jonas']] };

@@ -1,18 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { editTestSheet } from '@dev/testing/addTestSheet';
-import { readSheetRecords } from '@dev/testing/readSheetRecords';
 import { renderApp } from '@dev/testing/renderApp';
+import { advanceTime, getButton } from '@dev/testing/screenHelpers';
+import { editTestSheet } from '@dev/testing/sheets/addTestSheet';
+import { readSheetRecords } from '@dev/testing/sheets/readSheetRecords';
 
 let app: Awaited<ReturnType<typeof renderApp>>;
 
 beforeEach(async () => {
   app = await renderApp('/stopwatch');
 });
-
-const getButton = (name: string) => screen.getByRole('button', { name });
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 /** Presses as a screen reader does, which takes no time. */
 async function pressAfter(delayMs: number, name: string) {

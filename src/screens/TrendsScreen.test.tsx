@@ -2,9 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createRoleColumn } from '@/domain/sheets/columns';
 import { SHEET_TEMPLATES } from '@/domain/sheets/templates';
-import { addTestSheet, type TestSheet } from '@dev/testing/addTestSheet';
 import { renderApp } from '@dev/testing/renderApp';
 import { pressControl } from '@dev/testing/screenHelpers';
+import { addTestSheet, type TestSheet } from '@dev/testing/sheets/addTestSheet';
 import { startTestApp } from '@dev/testing/startTestApp';
 
 const SEASON: TestSheet = {

@@ -10,7 +10,7 @@ import { getFrameTable, listVideoSummaries } from '@/database/videoRepository';
 import storedValues from '@dev/fixtures/version1/storage.json';
 import { getRecoveryCode } from '@dev/testing/backup/backupHelpers';
 import { createTestServices } from '@dev/testing/createTestServices';
-import { readSheetRecords } from '@dev/testing/readSheetRecords';
+import { readSheetRecords } from '@dev/testing/sheets/readSheetRecords';
 import { startTestApp } from '@dev/testing/startTestApp';
 
 import { selectHasAccess } from './entitlement/entitlementSlice';

@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { activatePremium } from '@dev/testing/activatePremium';
-import { addTestSheet } from '@dev/testing/addTestSheet';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { renderApp } from '@dev/testing/renderApp';
 import { pressControl } from '@dev/testing/screenHelpers';
+import { addTestSheet } from '@dev/testing/sheets/addTestSheet';
 import { startTestApp } from '@dev/testing/startTestApp';
 
 const EXPORT_PATH = 'media/temporary/100 m season 2027-01-09.csv';

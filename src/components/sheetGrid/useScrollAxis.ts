@@ -51,7 +51,7 @@ export type ScrollAxis = {
   scrollToOffset(offset: number): void;
 };
 
-/** Virtualises one axis of the grid over a native scroll view. */
+/** Virtualizes one axis of the grid over a native scroll view. */
 export function useScrollAxis({
   axis,
   contentLength,

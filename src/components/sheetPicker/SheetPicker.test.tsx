@@ -6,9 +6,9 @@ import type { Marker } from '@/domain/timing/types';
 import { markersApi } from '@/store/markers/markersApi';
 import { consumeStaleVideoRecord } from '@/store/results/staleVideoRecord';
 import { videosApi } from '@/store/videos/videosApi';
-import { addTestSheet, editTestSheet } from '@dev/testing/addTestSheet';
-import { readSheetRecords } from '@dev/testing/readSheetRecords';
 import { renderApp } from '@dev/testing/renderApp';
+import { addTestSheet, editTestSheet } from '@dev/testing/sheets/addTestSheet';
+import { readSheetRecords } from '@dev/testing/sheets/readSheetRecords';
 import { addTestVideo } from '@dev/testing/videos/addTestVideo';
 
 type MarkerFields = Pick<Marker, 'kind' | 'timeMs'> & { label?: string };

@@ -92,7 +92,7 @@ describe('getRevealOffset', () => {
     ['keeps the offset for a visible target', 1100, 40, 1000],
     ['aligns a preceding target with the start', 980, 40, 980],
     ['aligns a following target with the end', 1400, 40, 1040],
-    ['centres a distant target', 5000, 40, 4820],
+    ['centers a distant target', 5000, 40, 4820],
     ['shows the start of a target longer than the viewport', 1200, 600, 1200],
     ['stops at the start of the content', 0, 40, 0],
     ['stops at the end of the content', 9960, 40, 9600],

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import type { Column } from '../sheets/types';
 
 export const ROW_HEIGHT = 44;
@@ -69,7 +70,7 @@ export function containsIndex({ start, end }: IndexRange, index: number): boolea
 
 /** Returns the rows that intersect `span`. */
 export function getRowRange({ offset, length }: Span, rowCount: number): IndexRange {
-  const clampIndex = (index: number): number => Math.min(rowCount, Math.max(0, index));
+  const clampIndex = (index: number): number => clamp(index, 0, rowCount);
   return {
     start: clampIndex(Math.floor(offset / ROW_HEIGHT)),
     end: clampIndex(Math.ceil((offset + length) / ROW_HEIGHT)),
@@ -112,7 +113,7 @@ export function extendToBlocks({ start, end }: IndexRange, blockSize: number): I
 
 /**
  * Returns the scroll offset that shows `target`. A target within one viewport of the edge moves
- * in by the shortest distance; a more distant one is centred.
+ * in by the shortest distance; a more distant one is centered.
  */
 export function getRevealOffset(target: Span, viewport: Span, contentLength: number): number {
   const minOffset = target.offset + target.length - viewport.length;

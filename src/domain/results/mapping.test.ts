@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createTestColumns } from '@dev/testing/createTestColumns';
+import { createTestColumns } from '@dev/testing/sheets/createTestColumns';
 
 import { mergeMappings, resolveMapping } from './mapping';
 import type { ColumnTarget, ResultField } from './types';

@@ -1,4 +1,4 @@
-import { createTestPoints } from '@dev/testing/createTestPoints';
+import { createTestPoints } from '@dev/testing/sheets/createTestPoints';
 
 import { createChartLayout, createChartModel, findNearestPoint, getLinePoints } from './chartModel';
 import type { TrendPoint } from './types';

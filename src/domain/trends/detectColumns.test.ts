@@ -1,4 +1,4 @@
-import { createTestColumns } from '@dev/testing/createTestColumns';
+import { createTestColumns } from '@dev/testing/sheets/createTestColumns';
 
 import { detectColumns } from './detectColumns';
 import { createRoleColumn } from '../sheets/columns';

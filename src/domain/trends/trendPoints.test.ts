@@ -1,4 +1,4 @@
-import { createTestPoints } from '@dev/testing/createTestPoints';
+import { createTestPoints } from '@dev/testing/sheets/createTestPoints';
 
 import { createTrendPoints, sortChronologically } from './trendPoints';
 import type { TrendRow } from './types';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createTestPoints } from '@dev/testing/createTestPoints';
+import { createTestPoints } from '@dev/testing/sheets/createTestPoints';
 
 import { createTrendView, DEFAULT_TREND_FILTER, type TrendFilter } from './trendView';
 import { TIME_SOURCES, type TrendPoint } from './types';

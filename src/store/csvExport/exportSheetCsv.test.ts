@@ -1,4 +1,4 @@
-import { addTestSheet, editTestSheet } from '@dev/testing/addTestSheet';
+import { addTestSheet, editTestSheet } from '@dev/testing/sheets/addTestSheet';
 import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
 import { listStoredPaths } from '@dev/testing/videos/videoLibrary';
 

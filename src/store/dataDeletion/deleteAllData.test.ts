@@ -5,7 +5,6 @@ import path from 'node:path';
 import { listVideoSummaries } from '@/database/videoRepository';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
 import { createErrorResponse } from '@dev/fakes/FakeBackend';
-import { addTestSheet } from '@dev/testing/addTestSheet';
 import {
   addFourChunkVideo,
   advanceQueue,
@@ -17,6 +16,7 @@ import {
   UPLOAD_ROUTE,
 } from '@dev/testing/backup/backupHelpers';
 import { createTestServices } from '@dev/testing/createTestServices';
+import { addTestSheet } from '@dev/testing/sheets/addTestSheet';
 import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
 import { listStoredPaths } from '@dev/testing/videos/videoLibrary';
 

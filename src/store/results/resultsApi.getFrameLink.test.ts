@@ -1,5 +1,5 @@
+import { TestRace, TIME_COLUMN_KEY } from '@dev/testing/sheets/TestRace';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
-import { TestRace, TIME_COLUMN_KEY } from '@dev/testing/TestRace';
 
 import { videosApi } from '../videos/videosApi';
 

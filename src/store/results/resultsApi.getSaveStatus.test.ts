@@ -1,7 +1,7 @@
 import { videos } from '@/database/schema/videos';
 import type { SheetEdit } from '@/domain/sheets/edits';
+import { TestRace, TIME_COLUMN_KEY } from '@dev/testing/sheets/TestRace';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
-import { TestRace, TIME_COLUMN_KEY } from '@dev/testing/TestRace';
 
 import { sheetsApi } from '../sheets/sheetsApi';
 import { videosApi } from '../videos/videosApi';

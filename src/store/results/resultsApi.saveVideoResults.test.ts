@@ -2,8 +2,8 @@ import { getCell } from '@/database/sheets/cellRepository';
 import { listColumns } from '@/database/sheets/columnRepository';
 import { findSheetLayout, listSheets } from '@/database/sheets/sheetRepository';
 import { setTargetSheet, startRun, stopRun } from '@/store/stopwatch/stopwatchSlice';
+import { TestRace } from '@dev/testing/sheets/TestRace';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
-import { TestRace } from '@dev/testing/TestRace';
 
 let app: TestApp;
 let race: TestRace;

@@ -1,6 +1,6 @@
 import { getCell } from '@/database/sheets/cellRepository';
+import { TestRace, TIME_COLUMN_KEY } from '@dev/testing/sheets/TestRace';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
-import { TestRace, TIME_COLUMN_KEY } from '@dev/testing/TestRace';
 
 let app: TestApp;
 let race: TestRace;

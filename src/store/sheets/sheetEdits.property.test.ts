@@ -13,8 +13,8 @@ import {
   readTestSheet,
   redoTestEdit,
   undoTestEdit,
-} from '@dev/testing/addTestSheet';
-import { MODEL_VALUES, SheetModel, type SheetState } from '@dev/testing/SheetModel';
+} from '@dev/testing/sheets/addTestSheet';
+import { MODEL_VALUES, SheetModel, type SheetState } from '@dev/testing/sheets/SheetModel';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
 const PROPERTY_OPTIONS = { seed: 20270109, numRuns: 40 };

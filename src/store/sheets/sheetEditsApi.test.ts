@@ -7,7 +7,7 @@ import {
   editTestSheet,
   readTestSheet,
   type TestSheet,
-} from '@dev/testing/addTestSheet';
+} from '@dev/testing/sheets/addTestSheet';
 import { startTestApp } from '@dev/testing/startTestApp';
 
 import { sheetsApi } from './sheetsApi';

@@ -3,14 +3,14 @@ import { addColumns, getColumn, updateColumn } from '@/database/sheets/columnRep
 import { getHistoryStatus } from '@/database/sheets/historyRepository';
 import { appendRows, deleteRow } from '@/database/sheets/rowRepository';
 import { createRoleColumn } from '@/domain/sheets/columns';
+import { relaunchServices } from '@dev/testing/createTestServices';
 import {
   addTestSheet,
   editTestSheet,
   readTestSheet,
   redoTestEdit,
   undoTestEdit,
-} from '@dev/testing/addTestSheet';
-import { relaunchServices } from '@dev/testing/createTestServices';
+} from '@dev/testing/sheets/addTestSheet';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
 import { sheetsApi } from './sheetsApi';

@@ -1,9 +1,14 @@
 import type { SheetEdit } from '@/domain/sheets/edits';
-import { addTestSheet, editTestSheet, redoTestEdit, undoTestEdit } from '@dev/testing/addTestSheet';
+import {
+  addTestSheet,
+  editTestSheet,
+  redoTestEdit,
+  undoTestEdit,
+} from '@dev/testing/sheets/addTestSheet';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
-import { hideToast } from '../toastSlice';
 import { sheetsApi } from './sheetsApi';
+import { hideToast } from '../toastSlice';
 
 const TABLE_NAMES = ['sheets', 'sheet_columns', 'sheet_rows', 'cells', 'sheet_history'];
 

@@ -1,6 +1,6 @@
 import { getCell } from '@/database/sheets/cellRepository';
 import { getRow, setRowMarker } from '@/database/sheets/rowRepository';
-import { addTestSheet, editTestSheet, readTestSheet } from '@dev/testing/addTestSheet';
+import { addTestSheet, editTestSheet, readTestSheet } from '@dev/testing/sheets/addTestSheet';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
 import { sheetsApi } from './sheetsApi';

@@ -1,8 +1,8 @@
 import { replacePickerDefaults } from '@/database/results/pickerDefaultsRepository';
 import { stopwatchRuns } from '@/database/schema/results';
 import { sheetsApi } from '@/store/sheets/sheetsApi';
-import { addTestSheet, editTestSheet } from '@dev/testing/addTestSheet';
-import { readSheetRecords } from '@dev/testing/readSheetRecords';
+import { addTestSheet, editTestSheet } from '@dev/testing/sheets/addTestSheet';
+import { readSheetRecords } from '@dev/testing/sheets/readSheetRecords';
 import { relaunchApp, startTestApp, type TestApp } from '@dev/testing/startTestApp';
 import {
   getStopwatch,

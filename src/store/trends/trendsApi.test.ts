@@ -6,7 +6,7 @@ import type { ColumnOverrides } from '@/database/trends/trendQueries';
 import { formatSeconds, formatTime } from '@/domain/format/formatTime';
 import { createRoleColumn } from '@/domain/sheets/columns';
 import { SHEET_TEMPLATES } from '@/domain/sheets/templates';
-import { addTestSheet, editTestSheet } from '@dev/testing/addTestSheet';
+import { addTestSheet, editTestSheet } from '@dev/testing/sheets/addTestSheet';
 import { startTestApp, type TestApp } from '@dev/testing/startTestApp';
 
 import { trendsApi } from './trendsApi';

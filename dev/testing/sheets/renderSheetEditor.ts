@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { addTestSheet, readTestSheet, type TestSheet } from './addTestSheet';
-import { renderApp } from './renderApp';
-import { advanceTime, getButton } from './screenHelpers';
+import { renderApp } from '../renderApp';
+import { advanceTime, getButton } from '../screenHelpers';
 
 export const SEASON_ROWS = [
   ['Maya', '2026-12-05', '0:12.710'],

@@ -8,7 +8,7 @@ import type { ColumnDefinition, SheetLayout } from '@/domain/sheets/types';
 import { databaseApi } from '@/store/databaseApi';
 import { sheetEditsApi } from '@/store/sheets/sheetEditsApi';
 
-import type { TestApp } from './startTestApp';
+import type { TestApp } from '../startTestApp';
 
 export type TestSheet = {
   name?: string;

@@ -2,7 +2,7 @@ import { listColumns } from '@/database/sheets/columnRepository';
 import { listSheets } from '@/database/sheets/sheetRepository';
 
 import { readTestSheet } from './addTestSheet';
-import type { TestApp } from './startTestApp';
+import type { TestApp } from '../startTestApp';
 
 /** Returns each row of the named sheet as an object keyed by column title, in column order. */
 export async function readSheetRecords(app: TestApp, sheetName: string) {

@@ -9,8 +9,8 @@ import { sheetsApi } from '@/store/sheets/sheetsApi';
 
 import { addTestSheet, editTestSheet, type TestSheet, undoTestEdit } from './addTestSheet';
 import { readSheetRecords } from './readSheetRecords';
-import type { TestApp } from './startTestApp';
-import { addTestVideo } from './videos/addTestVideo';
+import type { TestApp } from '../startTestApp';
+import { addTestVideo } from '../videos/addTestVideo';
 
 export const TIME_COLUMN_KEY = 3;
 const SHEET_NAME = 'Season';
