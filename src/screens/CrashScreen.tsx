@@ -11,9 +11,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   return (
     <Screen hasGlow>
       <ErrorState title="Something went wrong" error={error} onRetry={retry}>
-        {canGoBack && (
-          <Button label="Go back" variant="secondary" onPress={() => router.back()} />
-        )}
+        {canGoBack && <Button label="Go back" variant="secondary" onPress={() => router.back()} />}
       </ErrorState>
     </Screen>
   );
