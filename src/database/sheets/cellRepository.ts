@@ -63,21 +63,18 @@ export function listCommentedColumnKeys(session: Session, sheetId: string): Prom
   );
 }
 
-export function readCellWindow(
+export async function readCellWindow(
   session: Session,
   sheetId: string,
   { rowKeys, columnKeys }: WindowKeys,
 ): Promise<CellWindow> {
-  return selectJson(
-    session,
-    sql`SELECT json_group_object(row, json(row_cells)) FROM (
-          SELECT row, json_group_object(
-            col, json_object('value', value, 'type', type, 'comment', comment)) AS row_cells
-          FROM cells
-          WHERE sheet_id = ${sheetId}
-            AND row IN ${createKeySubquery(rowKeys)} AND col IN ${createKeySubquery(columnKeys)}
-          GROUP BY row)`,
-  );
+  const rows = await session.values<[row: number, cellsJson: string]>(sql`
+    SELECT row, json_group_object(col, json_object('value', value, 'type', type, 'comment', comment))
+    FROM cells
+    WHERE sheet_id = ${sheetId}
+      AND row IN ${createKeySubquery(rowKeys)} AND col IN ${createKeySubquery(columnKeys)}
+    GROUP BY row`);
+  return Object.fromEntries(rows.map(([row, cellsJson]) => [row, JSON.parse(cellsJson)]));
 }
 
 /** Inserts `cells`, applies `assignments` to those that exist, and skips those of deleted rows. */
