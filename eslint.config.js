@@ -38,6 +38,8 @@ module.exports = defineConfig([
     'src/database/migrations',
   ]),
   expoConfig,
+  // Expo's TypeScript entry does not match the Node scripts.
+  { ...expoConfig.find(({ files }) => files?.includes('**/*.ts')), files: ['**/*.mts'] },
   prettierConfig,
   {
     settings: {
@@ -62,7 +64,7 @@ module.exports = defineConfig([
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
