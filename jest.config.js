@@ -1,7 +1,8 @@
 const { createJestProject } = require('./dev/testing/createJestProject');
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, the first screen test of a run also transforms every route.
+  testTimeout: 300_000,
   workerIdleMemoryLimit: '1GB',
   projects: [
     { ...createJestProject('ios'), testMatch: ['**/*.test.{ts,tsx}'] },
