@@ -5,7 +5,8 @@ import { useTargetSheet } from './useTargetSheet';
 import { Chip } from '../ui/Chip';
 
 export function TargetSheetChip(): ReactNode {
-  const { targetName, showTargetMenu } = useTargetSheet();
+  const { isLoading, targetName, showTargetMenu } = useTargetSheet();
+  if (isLoading) return null;
   return (
     <Chip
       label={targetName}

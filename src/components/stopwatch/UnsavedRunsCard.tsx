@@ -27,7 +27,7 @@ export function UnsavedRunsCard({
   hasEditConflict,
 }: UnsavedRunsCardProps): ReactNode {
   const dispatch = useAppDispatch();
-  const { showTargetMenu } = useTargetSheet();
+  const { isLoading, showTargetMenu } = useTargetSheet();
   const [retrySave, isRetrying] = useExclusiveAction((resolution?: ConflictResolution) =>
     dispatch(saveUnsavedRuns(resolution)),
   );
@@ -54,7 +54,12 @@ export function UnsavedRunsCard({
       ) : (
         <View style={styles.row}>
           <Chip label="Try again" disabled={isRetrying} onPress={() => retrySave()} />
-          <Chip label="Use another sheet" style={styles.shrink} onPress={showTargetMenu} />
+          <Chip
+            label="Use another sheet"
+            disabled={isLoading}
+            style={styles.shrink}
+            onPress={showTargetMenu}
+          />
         </View>
       )}
     </Card>

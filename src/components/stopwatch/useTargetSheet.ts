@@ -6,11 +6,18 @@ import { type MenuItem, useDialogs } from '@/hooks/useDialogs';
 import { useCreateSheetMutation, useListSheetsQuery } from '@/store/sheets/sheetsApi';
 import { selectTargetSheetId, setTargetSheet } from '@/store/stopwatch/stopwatchSlice';
 
+type TargetSheet = {
+  /** While true, neither the name nor the menu reflects the stored sheets. */
+  isLoading: boolean;
+  targetName: string;
+  showTargetMenu(): void;
+};
+
 /** Returns the name of the sheet that the stopwatch logs to, and a menu that changes it. */
-export function useTargetSheet(): { targetName: string; showTargetMenu(): void } {
+export function useTargetSheet(): TargetSheet {
   const dispatch = useAppDispatch();
   const { showMenu, showPrompt } = useDialogs();
-  const { data: sheets = [] } = useListSheetsQuery();
+  const { data: sheets = [], isLoading } = useListSheetsQuery();
   const [createSheet] = useCreateSheetMutation();
   const targetSheetId = useAppSelector(selectTargetSheetId);
 
@@ -46,5 +53,5 @@ export function useTargetSheet(): { targetName: string; showTargetMenu(): void }
     });
   }
 
-  return { targetName: target.name, showTargetMenu };
+  return { isLoading, targetName: target.name, showTargetMenu };
 }
